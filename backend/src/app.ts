@@ -1,0 +1,34 @@
+import compression from 'compression'
+import express, { type Express } from 'express'
+import helmet from 'helmet'
+import { createArticleRouter } from './articles/routes.js'
+import { createAuthRouter } from './auth/routes.js'
+import type { Dependencies } from './dependencies.js'
+import { createHealthRouter } from './health/routes.js'
+import { handleError, HttpError } from './http/errors.js'
+import { createRequestLogging } from './http/requestLogging.js'
+import { createRecipeRouter } from './recipes/routes.js'
+import { createSupportRouter } from './support/routes.js'
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express()
+  app.set('trust proxy', dependencies.settings.trustProxyHops)
+  app.set('etag', false)
+
+  app.use(createRequestLogging(dependencies.logger))
+  app.use(helmet())
+  app.use(compression())
+  app.use(express.json({ limit: '32kb' }))
+
+  app.use(createHealthRouter(dependencies))
+  app.use(createAuthRouter(dependencies))
+  app.use(createRecipeRouter(dependencies))
+  app.use(createArticleRouter(dependencies))
+  app.use(createSupportRouter(dependencies))
+
+  app.use(() => {
+    throw new HttpError('not_found', 'No such route')
+  })
+  app.use(handleError)
+  return app
+}

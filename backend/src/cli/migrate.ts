@@ -1,0 +1,8 @@
+import { migrateDatabase } from '../database/migrate.js'
+import { readDatabaseUrl } from '../settings.js'
+import { runCommand } from './runCommand.js'
+
+await runCommand(async () => {
+  const names = await migrateDatabase(readDatabaseUrl(process.env))
+  console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'The database is up to date')
+})

@@ -1,0 +1,11 @@
+import { createApp } from './app.js'
+import { runCommand } from './cli/runCommand.js'
+import { createDependencies } from './dependencies.js'
+import { createLogger } from './logger.js'
+import { runServer } from './server.js'
+import { readSettings } from './settings.js'
+
+await runCommand(async () => {
+  const dependencies = createDependencies(readSettings(process.env), createLogger())
+  await runServer(createApp(dependencies), dependencies)
+})
