@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies.js'
 import { createHealthRouter } from './health/routes.js'
 import { handleError, HttpError } from './http/errors.js'
 import { createRequestLogging } from './http/requestLogging.js'
+import { createProductRouter } from './products/routes.js'
 import { createRecipeRouter } from './recipes/routes.js'
 import { createSupportRouter } from './support/routes.js'
 
@@ -24,6 +25,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAuthRouter(dependencies))
   app.use(createRecipeRouter(dependencies))
   app.use(createArticleRouter(dependencies))
+  app.use(createProductRouter(dependencies))
   app.use(createSupportRouter(dependencies))
 
   app.use(() => {

@@ -8,6 +8,7 @@ import {
 } from '../src/auth/schemas.js'
 import { healthSchema } from '../src/health/routes.js'
 import { errorResponseSchema } from '../src/http/errors.js'
+import { productParamsSchema, productSchema } from '../src/products/schemas.js'
 import { recipePageSchema, recipeQuerySchema } from '../src/recipes/schemas.js'
 import { supportMessageSchema } from '../src/support/schemas.js'
 
@@ -72,6 +73,18 @@ const ROUTES: RouteConfig[] = [
     summary: 'List article changes after an instant',
     request: { query: articleQuerySchema },
     responses: { 200: describeJson('One page', articlePageSchema), ...ERROR_RESPONSE },
+  },
+  {
+    method: 'get',
+    path: '/products/{barcode}',
+    summary: 'Look up a product and its grade',
+    request: { params: productParamsSchema },
+    responses: {
+      200: describeJson('The product', productSchema),
+      400: describeJson('The barcode does not have 8 or 13 digits', errorResponseSchema),
+      404: describeJson('No product has this barcode', errorResponseSchema),
+      ...ERROR_RESPONSE,
+    },
   },
   {
     method: 'post',
