@@ -1,8 +1,12 @@
 import { readFileSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
 import type pg from 'pg'
 import { importCatalogue, type Catalogue } from '../src/catalogue/importRepository.js'
 import { CONTENT_DIRECTORY } from '../src/content/contentDirectory.js'
 import { loadCatalogue } from '../src/content/loadCatalogue.js'
+import { importProducts } from '../src/products/import/importProducts.js'
+
+const PRODUCTS_PATH = fileURLToPath(new URL('fixtures/products.csv', import.meta.url))
 
 function readFixtureCatalogue(): Catalogue {
   const readFixture = (fileName: string) =>
@@ -15,4 +19,9 @@ export async function loadDevData(pool: pg.Pool, source: 'content' | 'fixtures')
     pool,
     source === 'fixtures' ? readFixtureCatalogue() : loadCatalogue(CONTENT_DIRECTORY),
   )
+  await importProducts(pool, PRODUCTS_PATH, {
+    onSkippedRow({ lineNumber, reason }) {
+      throw new Error(`${PRODUCTS_PATH}, line ${lineNumber}: ${reason}`)
+    },
+  })
 }
