@@ -1,0 +1,133 @@
+import type { AppearanceTable } from './Appearance.js'
+
+export const PROTEINS: AppearanceTable = {
+  'skinless chicken breast': {
+    colors: [0xf6e3c6, 0xdc9a44, 0x9a4e16],
+    form: 'chunk',
+    wholeForm: 'carvedMeat',
+    blendColor: 0xdcae6c,
+  },
+  'turkey breast': {
+    colors: [0xf6e3c6, 0xdc9a44, 0x9a4e16],
+    form: 'chunk',
+    wholeForm: 'carvedMeat',
+    blendColor: 0xdcae6c,
+  },
+  'cooked chicken breast': {
+    colors: [0xf8e8cf, 0xe6c08a, 0xc4843c],
+    form: 'pulledMeat',
+    wholeForm: 'carvedMeat',
+  },
+  'skinless boneless chicken thighs': {
+    colors: [0xecc896, 0xd4882e, 0x8c4010],
+    form: 'chunk',
+    wholeForm: 'thigh',
+    blendColor: 0xd09c58,
+  },
+  'skinless chicken drumsticks': {
+    colors: [0xecc896, 0xd4842c, 0x8c4010],
+    form: 'drumstick',
+    wholeForm: 'drumstick',
+    bulk: 0.8,
+  },
+  'chicken mince': { colors: [0xe4bc84, 0xb8783a], form: 'mince', blendColor: 0xd8a868 },
+  'lean turkey mince': { colors: [0xe4bc84, 0xb8783a], form: 'mince', blendColor: 0xd8a868 },
+  'lean pork mince': { colors: [0xd4a470, 0x9c5c2c], form: 'mince', blendColor: 0xc08a54 },
+  'lean beef mince': { colors: [0x8f5530, 0x5c2e16], form: 'mince', pigment: 1.5 },
+  'lean lamb mince': { colors: [0x8f5530, 0x5c2e16], form: 'mince', pigment: 1.5 },
+  'dried soya mince': { colors: [0xa06638, 0x6c3c1c], form: 'mince', bulk: 3 },
+  'lean beef steak': {
+    colors: [0xc8665a, 0x7c4424, 0x42200e],
+    form: 'meatStrip',
+    wholeForm: 'carvedMeat',
+    blendColor: 0x8a5030,
+  },
+  'lean stewing beef': { colors: [0x8a4e2c, 0x6c381c, 0x42200e], form: 'chunk' },
+  'lean lamb leg': {
+    colors: [0xbc6c54, 0x84482a, 0x4a2410],
+    form: 'chunk',
+    wholeForm: 'carvedMeat',
+    blendColor: 0x8a5030,
+  },
+  'lean pork loin steaks': {
+    colors: [0xf0d4b0, 0xd4944a, 0x964e1a],
+    form: 'meatStrip',
+    wholeForm: 'grilledCutlet',
+  },
+  'pork fillet': { colors: [0xf2d6bc, 0xc8823c, 0x8a4416], form: 'chunk', wholeForm: 'carvedMeat' },
+  'lean back bacon': { colors: [0xc8583e, 0xdc8464, 0xf0cc9c], form: 'ribbon', bulk: 1.3 },
+  'lean ham': { colors: [0xf0a49c, 0xf6bcb0, 0xe8908a], form: 'ribbon', bulk: 1.3 },
+  'Serrano ham': { colors: [0xc04a48, 0xdc7c70, 0xf8e0d0], form: 'ribbon', bulk: 2 },
+  chorizo: { colors: [0xc03c1c, 0xe0703c, 0x8a2410], form: 'coin', bulk: 1.5, pigment: 3 },
+  'salmon fillet': {
+    colors: [0xf88c58, 0xfdb080, 0xc86420],
+    form: 'fishFlake',
+    wholeForm: 'fillet',
+    blendColor: 0xf4a478,
+  },
+  'trout fillet': {
+    colors: [0xf88c58, 0xfdb080, 0xc86420],
+    form: 'fishFlake',
+    wholeForm: 'fillet',
+    blendColor: 0xf4a478,
+  },
+  'cod fillet': { colors: [0xfbf3e4, 0xfffdf6, 0xe4b060], form: 'paleChunk', wholeForm: 'fillet' },
+  'haddock fillet': {
+    colors: [0xfbf3e4, 0xfffdf6, 0xe4b060],
+    form: 'paleChunk',
+    wholeForm: 'fillet',
+  },
+  'smoked haddock': {
+    colors: [0xf8e2a4, 0xfdf2cc, 0xe0a848],
+    form: 'fishFlake',
+    wholeForm: 'fillet',
+  },
+  'sea bass fillet': {
+    colors: [0xfbf3e4, 0xfffdf6, 0xe4b060],
+    form: 'paleChunk',
+    wholeForm: 'skinOnFillet',
+  },
+  'mackerel fillet': {
+    colors: [0xe8d4b8, 0xf6e8d4, 0xa88858],
+    form: 'fishFlake',
+    wholeForm: 'skinOnFillet',
+  },
+  'smoked mackerel': { colors: [0xd4ac78, 0xecd4ac, 0x94642c], form: 'fishFlake' },
+  'tinned mackerel (drained)': { colors: [0xd4ac78, 0xecd4ac, 0x94642c], form: 'fishFlake' },
+  'tinned sardines (drained)': { colors: [0xb8a48c, 0xe0d4c0, 0x4c5860], form: 'meatStrip' },
+  'anchovy fillet': { colors: [0xa87454, 0xc4987c, 0x70503c], form: 'pod', bulk: 2 },
+  'tuna steak': { colors: [0xdc8c84, 0xc8a080, 0x7c5030], form: 'chunk', wholeForm: 'carvedMeat' },
+  'tinned tuna in spring water (drained)': {
+    colors: [0xdcb498, 0xf0d8c0, 0xc09070],
+    form: 'fishFlake',
+  },
+  'tinned salmon (drained)': { colors: [0xf4a484, 0xfcc8ac, 0xe08858], form: 'fishFlake' },
+  'smoked salmon': { colors: [0xf87848, 0xfdb894, 0xf06838], form: 'ribbon', bulk: 1.5 },
+  'white crab meat': { colors: [0xfff4e8, 0xfde0cc, 0xf08858], form: 'pulledMeat' },
+  'raw peeled prawns': {
+    colors: [0xffe2cc, 0xf56a24, 0xde3d18],
+    form: 'prawn',
+    blendColor: 0xf8b898,
+  },
+  'cooked peeled prawns': {
+    colors: [0xffe2cc, 0xf56a24, 0xde3d18],
+    form: 'prawn',
+    blendColor: 0xf8b898,
+  },
+  squid: { colors: [0xfdf2e2, 0xf8e4cc, 0xe0b48c], form: 'ring' },
+  'mussels in the shell': { colors: [0xf6b464, 0xe07c28, 0x1e222e], form: 'mussel', bulk: 0.6 },
+  'firm tofu': {
+    colors: [0xfbe4a8, 0xe49426],
+    form: 'searedCube',
+    wholeForm: 'slab',
+    blendColor: 0xf6e6b8,
+  },
+  'silken tofu': { colors: [0xfdf6e0, 0xf6eacc], form: 'cube' },
+  tempeh: { colors: [0xe4bc74, 0xb86c20], form: 'searedCube', wholeForm: 'slab' },
+  halloumi: { colors: [0xfdf0cc, 0xe8a440], form: 'searedCube', wholeForm: 'slab', bulk: 1.3 },
+  paneer: { colors: [0xfef4d8, 0xf0bc60], form: 'searedCube' },
+}
+
+export const EGGS: AppearanceTable = {
+  egg: { colors: [0xfcdc64, 0xf8c030], form: 'boiledEgg', pigment: 1.4 },
+}

@@ -1,0 +1,43 @@
+import type { AppearanceTable } from './Appearance.js'
+
+export const CREAMS: AppearanceTable = {
+  '0% Greek yogurt': { colors: [0xfffcf4] },
+  'low-fat Greek yogurt': { colors: [0xfffcf4] },
+  'low-fat natural yogurt': { colors: [0xfffcf4] },
+  skyr: { colors: [0xfffcf4] },
+  quark: { colors: [0xfffcf4] },
+  'unsweetened soya yogurt': { colors: [0xfcf6e6] },
+  'half-fat crème fraîche': { colors: [0xfffaec] },
+  'reduced-fat soured cream': { colors: [0xfffaec] },
+  'light soft cheese': { colors: [0xfffaec] },
+  'low-fat cottage cheese': { colors: [0xfffaec] },
+  ricotta: { colors: [0xfffaec] },
+  'light mayonnaise': { colors: [0xfcf2d0] },
+  'horseradish sauce': { colors: [0xfcf2d0] },
+  hummus: { colors: [0xeed49c] },
+  tahini: { colors: [0xe4c894] },
+  'peanut butter': { colors: [0xcc8c3c], pigment: 2.5 },
+  'almond butter': { colors: [0xbc8448], pigment: 2.5 },
+  'green pesto': { colors: [0x64922c], pigment: 4 },
+  'tomato salsa': { colors: [0xd83c1c], pigment: 1.5 },
+}
+
+export const LIQUIDS: AppearanceTable = {
+  'semi-skimmed milk': { colors: [0xfffaee], pigment: 0.5 },
+  buttermilk: { colors: [0xfffaee], pigment: 0.5 },
+  kefir: { colors: [0xfffaee], pigment: 0.5 },
+  'unsweetened almond milk': { colors: [0xfaf0dc], pigment: 0.5 },
+  'unsweetened soya milk': { colors: [0xfaf0dc], pigment: 0.5 },
+  'light coconut milk': { colors: [0xfff6e0], pigment: 0.9 },
+  'tinned chopped tomatoes': { colors: [0xdc4418], pigment: 1.4 },
+  passata: { colors: [0xd83c14], pigment: 1.6 },
+  'tomato purée': { colors: [0xcc3410], pigment: 6 },
+  'reduced-salt vegetable stock': { colors: [0xe8b858], pigment: 0.14 },
+  'gluten-free reduced-salt vegetable stock': { colors: [0xe8b858], pigment: 0.14 },
+  'reduced-salt chicken stock': { colors: [0xecc470], pigment: 0.14 },
+  'fish stock': { colors: [0xecc470], pigment: 0.14 },
+  dashi: { colors: [0xdcb068], pigment: 0.14 },
+  'reduced-salt beef stock': { colors: [0x8c4c1c], pigment: 0.45 },
+  'red wine': { colors: [0x6c2418], pigment: 1.5 },
+  'dry white wine': { colors: [0xf0dc9c], pigment: 0.1 },
+}

@@ -1,0 +1,137 @@
+import type { MeasuredIngredient, RecipeFile } from '../../../src/content/recipeFile.js'
+import type { Role } from '../appearance/Appearance.js'
+import { findAppearance } from '../appearance/findAppearance.js'
+import { deepenColor } from '../math/color.js'
+import { chooseForms } from './chooseForm.js'
+import { type Component, type Dish, type LayoutName, omitComponents } from './Dish.js'
+import { getKeyword, sharesSentence } from './recipeText.js'
+
+/** Square scene units covered by a gram of food as served. */
+const AREA_PER_GRAM = 340
+const RAW_LEAF_BULK = 5
+const COOKED_LEAF_BULK = 1.1
+
+const SHAPELESS_ROLES: readonly Role[] = ['liquid', 'flour', 'seasoning']
+const HEAT_PATTERN =
+  /\b(fry|fried|roast|simmer|bake|grill|wilt|boil|steam|cook|char|griddle|sear|melt|soften)/
+const BROWNING_PATTERN = /\b(roast|grill|char\b|charred|griddle|golden|browned)/
+const CROUTON_PATTERN = /crouton|cubes|\btear|\btorn|shards/
+
+const COOKED_LAYOUTS: readonly LayoutName[] = [
+  'soup',
+  'stew',
+  'stir_fry',
+  'pasta',
+  'pilaf',
+  'traybake',
+  'gratin',
+  'stuffed',
+  'skillet_eggs',
+  'omelette',
+  'scramble',
+  'muffins',
+]
+/** Here an egg binds the body even if the recipe does not list it as blended. */
+const BATTER_LAYOUTS: readonly LayoutName[] = [
+  'omelette',
+  'pancakes',
+  'muffins',
+  'bars',
+  'bites',
+  'patties',
+  'meatballs',
+  'gratin',
+]
+
+type Illustration = NonNullable<RecipeFile['illustration']>
+
+function createComponent(
+  measured: MeasuredIngredient,
+  servings: number,
+  text: { title: string; method: string; layout: LayoutName },
+): Component {
+  const { name, unit } = measured.ingredient
+  const appearance = findAppearance(name)
+  if (!appearance) throw new Error(`ingredient "${name}" has no entry in illustrator/appearance`)
+
+  const { role, colors, bulk = 1, pigment = 1 } = appearance
+  const [color, accent = deepenColor(color, 1.35), skin = color] = colors
+  const keyword = getKeyword(name)
+  const isCooked =
+    !appearance.isRaw &&
+    (COOKED_LAYOUTS.includes(text.layout) || sharesSentence(text.method, keyword, HEAT_PATTERN))
+  const isRoasted =
+    text.layout === 'traybake' || sharesSentence(text.method, keyword, BROWNING_PATTERN)
+  const forms = chooseForms(appearance, keyword, isCooked, text)
+  const leafBulk = forms.form === 'wiltedLeaf' ? COOKED_LEAF_BULK : RAW_LEAF_BULK
+  const grams = measured.grams / servings
+  return {
+    name,
+    role,
+    grams,
+    unitCount: unit === 'piece' ? measured.quantity / servings : 1,
+    area: grams * AREA_PER_GRAM * bulk * (role === 'leaf' ? leafBulk : 1),
+    ...forms,
+    palette: { color, accent, skin },
+    blendColor: appearance.blendColor ?? color,
+    pigment,
+    isCooked,
+    isBrowned: isCooked && isRoasted && ['vegetable', 'starch', 'pulse', 'fruit'].includes(role),
+    isInTitle: text.title.includes(keyword),
+    isSprinkled: role === 'seasoning' && appearance.form !== undefined,
+  }
+}
+
+function isBlended(
+  component: Component,
+  { layout, blended }: Illustration,
+  method: string,
+): boolean {
+  if (SHAPELESS_ROLES.includes(component.role)) return true
+  if (component.role === 'egg' && component.form === 'curd') {
+    if (BATTER_LAYOUTS.includes(layout)) return true
+    // Scrambled egg is beaten, but it is served as curds.
+    if (layout === 'scramble' || /scrambl|curds/.test(method)) return false
+  }
+  return blended.includes(component.name)
+}
+
+/** Gives the role of an ingredient that the recipe turns into something else. */
+function convertPiece(component: Component, layout: LayoutName, method: string): Component {
+  if (component.role === 'egg' && component.form === 'curd')
+    return { ...component, role: 'protein' }
+  const isMixedIn = ['salad', 'traybake', 'scramble', 'nibbles', 'gratin'].includes(layout)
+  if (
+    component.role === 'bread' &&
+    isMixedIn &&
+    sharesSentence(method, getKeyword(component.name), CROUTON_PATTERN)
+  ) {
+    return { ...component, role: 'starch', form: 'searedCube', wholeForm: 'searedCube' }
+  }
+  return component
+}
+
+/** Interprets a recipe as what one serving looks like. */
+export function describeDish(recipe: RecipeFile, illustration: Illustration): Dish {
+  const title = recipe.title.toLowerCase()
+  const method = recipe.steps.join(' ').toLowerCase()
+  const { layout } = illustration
+  const components = recipe.ingredients.map((measured) =>
+    createComponent(measured, recipe.servings, { title, method, layout }),
+  )
+  const [firstComponent] = components
+  if (!firstComponent) throw new Error(`recipe "${recipe.id}" has no ingredients`)
+  const blended = components.filter((component) => isBlended(component, illustration, method))
+  return {
+    title,
+    method,
+    blended,
+    firstComponent,
+    pieces: omitComponents(components, blended).map((component) =>
+      convertPiece(component, layout, method),
+    ),
+    isSweet: !/onion|garlic|black pepper|chilli|cumin|soy sauce|tomato|chives|olive oil/.test(
+      components.map(({ name }) => name).join(),
+    ),
+  }
+}

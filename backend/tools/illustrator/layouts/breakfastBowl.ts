@@ -1,0 +1,102 @@
+import { getPieceForm } from '../appearance/pieceForms.js'
+import { createBlend } from '../dish/blends.js'
+import { type Component, type Dish, omitComponents, omitRoles, selectRoles } from '../dish/Dish.js'
+import { createEllipse, createSector, getPolarPoint } from '../math/regions.js'
+import { clamp, sumBy } from '../math/scalar.js'
+import type { Canvas } from '../scene/Canvas.js'
+import { drawGarnish, drawSpiceDust } from '../scene/garnish.js'
+import { fitBatches } from '../scene/mixture.js'
+import { drawFan, scatterBatches } from '../scene/scatter.js'
+import {
+  drawBowl,
+  drawLiquidFill,
+  FOOD_RADIUS,
+  type Setting,
+  type Stage,
+} from '../scene/serveware.js'
+import { useWholeForm } from '../scene/sides.js'
+import type { Consistency } from '../shapes/liquids.js'
+
+const MIN_SECTION_AREA = 2600
+const SECTION_ARC = 4.3
+
+/** Arranges each larger topping in its own sector and sprinkles the rest. */
+export function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
+  const solids = omitRoles(dish.pieces, 'herb', 'cream', 'citrus', 'bread')
+  const sections = solids.filter(
+    ({ area, form }) => area >= MIN_SECTION_AREA && form !== 'smallRing',
+  )
+  const getShare = ({ area }: Component) => Math.sqrt(area)
+  const anglePerShare = Math.min(SECTION_ARC, sections.length * 2.1) / sumBy(sections, getShare)
+  const scale = clamp(radius / 220, 0.8, 1.08)
+
+  drawSpiceDust(
+    canvas.moveTo({ ...getPolarPoint(-0.9, radius * 0.5), angle: 0.7 }),
+    dish,
+    createEllipse(radius * 0.5, radius * 0.26),
+  )
+  sections.forEach((section, index) => {
+    const fromAngle = sumBy(sections.slice(0, index), getShare) * anglePerShare
+    const span = getShare(section) * anglePerShare
+    const whole = useWholeForm(section)
+    if (getPieceForm(whole.form).fan && !section.isCooked) {
+      const angle = fromAngle + span / 2
+      drawFan(
+        canvas.moveTo({ ...getPolarPoint(angle, radius * 0.56), angle: angle + Math.PI / 2 }),
+        whole,
+        span * radius * 0.6,
+        { scale },
+      )
+      return
+    }
+    const region = createSector(
+      fromAngle + 0.05,
+      fromAngle + span - 0.05,
+      radius * 0.22,
+      radius * 0.97,
+    )
+    scatterBatches(canvas, fitBatches([section], region.area * 1.1, scale), region, { scale })
+  })
+  drawGarnish(
+    canvas,
+    { ...dish, pieces: omitComponents(dish.pieces, sections) },
+    createEllipse(radius * 0.66),
+    scale,
+  )
+}
+
+function drawBreakfastBowl(
+  stage: Stage,
+  dish: Dish,
+  bodyParts: readonly Component[],
+  consistency: Consistency,
+): Setting {
+  const body = createBlend([...dish.blended, ...bodyParts])
+  drawBowl(stage)
+  const canvas = drawLiquidFill(stage.canvas, body, consistency).rotateRandomly()
+  drawBowlToppings(
+    canvas,
+    { ...dish, pieces: omitComponents(dish.pieces, bodyParts) },
+    FOOD_RADIUS - 8,
+  )
+  return { utensil: 'spoon' }
+}
+
+export function drawPorridgeLayout(stage: Stage, dish: Dish): Setting {
+  return drawBreakfastBowl(stage, dish, selectRoles(dish.pieces, 'grain'), 'oats')
+}
+
+export function drawYogurtBowlLayout(stage: Stage, dish: Dish): Setting {
+  const hasBlended = (pattern: RegExp) => dish.blended.some(({ name }) => pattern.test(name))
+  const consistency = hasBlended(/oats|cottage/)
+    ? 'oats'
+    : hasBlended(/chia/)
+      ? 'seeded'
+      : 'whipped'
+  return drawBreakfastBowl(
+    stage,
+    dish,
+    dish.pieces.filter(({ role, grams }) => role === 'cream' && grams > 40),
+    consistency,
+  )
+}

@@ -1,0 +1,45 @@
+import { type Dish, omitRoles, selectFilling, sumGrams } from '../dish/Dish.js'
+import { createEllipse } from '../math/regions.js'
+import { clamp } from '../math/scalar.js'
+import { drawGarnish } from '../scene/garnish.js'
+import { drawMixture } from '../scene/mixture.js'
+import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { createFlatbread } from '../shapes/breads.js'
+import { drawLoad, findBreadBase } from './breadBase.js'
+
+/** The radius of a flatbread of REFERENCE_GRAMS; its area follows its weight. */
+const REFERENCE_RADIUS = 225
+const REFERENCE_GRAMS = 55
+
+export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
+  const base = findBreadBase(dish)
+  const radius = clamp(
+    REFERENCE_RADIUS * Math.sqrt(sumGrams(base.components) / REFERENCE_GRAMS),
+    185,
+    240,
+  )
+  const setting = drawPlateOrBoard(stage)
+  const outline = setting.isWide
+    ? createEllipse(radius * 1.22, radius * 0.88)
+    : createEllipse(radius)
+  const canvas = stage.canvas.rotateRandomly(0.25)
+  canvas.place(createFlatbread(base.palette, outline, 12, canvas.random), {
+    depicts: base.components,
+  })
+
+  const toppingOutline = createEllipse(outline.extentX - 30, outline.extentY - 30)
+  // Yogurt in the dough or served with a dosa is not spread over it like a pizza sauce.
+  const isSpread =
+    sumGrams(omitRoles(base.spread.components, 'cream', 'seasoning', 'herb', 'citrus')) >= 20 ||
+    /spread/.test(dish.method)
+  if (isSpread) {
+    drawLoad(canvas, base, toppingOutline, 1, 0.92)
+  } else {
+    const occupied = drawMixture(canvas, selectFilling(base.topping.pieces), toppingOutline, {
+      coverage: 0.75,
+      scale: 0.9,
+    })
+    drawGarnish(canvas, base.topping, toppingOutline, 1, occupied)
+  }
+  return setting
+}

@@ -1,0 +1,109 @@
+import { getPieceForm } from '../appearance/pieceForms.js'
+import { type Blend, createBlend } from '../dish/blends.js'
+import {
+  type Component,
+  type Dish,
+  findHeaviest,
+  GARNISH_ROLES,
+  omitComponents,
+  omitRoles,
+  selectFilling,
+  selectRoles,
+  STARCH_ROLES,
+  sumGrams,
+} from '../dish/Dish.js'
+import { createEllipse } from '../math/regions.js'
+import type { Canvas } from '../scene/Canvas.js'
+import { drawCitrus, drawGarnish } from '../scene/garnish.js'
+import { drawMixture } from '../scene/mixture.js'
+import { createBatch, drawFan, drawPiece } from '../scene/scatter.js'
+import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { createBlendSides, drawSidesBehind, groupSides, useWholeForm } from '../scene/sides.js'
+import { createLiquid } from '../shapes/liquids.js'
+
+const MIN_WHOLE_FOOTPRINT = 46
+const POOLED_SAUCE_GRAMS = 45
+
+function findCentrepiece(pieces: readonly Component[]): Component | undefined {
+  const filling = selectFilling(pieces)
+  return (
+    findHeaviest(selectRoles(filling, 'protein', 'egg')) ??
+    findHeaviest(
+      selectRoles(filling, 'vegetable', 'pulse', 'fruit').filter(({ isInTitle }) => isInTitle),
+    ) ??
+    findHeaviest(omitRoles(filling, ...STARCH_ROLES))
+  )
+}
+
+/** Draws a fillet, carved meat, eggs or a heap of pieces along the x axis. */
+export function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): void {
+  const whole = useWholeForm(component)
+  const { footprint, fan } = getPieceForm(whole.form)
+  if (fan) return drawFan(canvas, whole, 300, { sauce, scale: 1.08 })
+  if (footprint < MIN_WHOLE_FOOTPRINT || whole.form === 'boiledEgg') {
+    drawMixture(canvas.moveTo({ y: 14 }), [whole], createEllipse(175, 118), {
+      sauce,
+      coverage: 1.5,
+      scale: 1.08,
+    })
+    return
+  }
+  const count =
+    whole.role === 'egg' ? createBatch(whole).count : footprint > 90 ? 1 : footprint > 60 ? 2 : 4
+  for (let index = 0; index < count; index++) {
+    const position = index - (count - 1) / 2
+    const placement =
+      count === 1 || whole.form === 'skinOnFillet'
+        ? {
+            x: position * 30,
+            y: position * 84 + 8,
+            angle: canvas.random.getJitter(0.1),
+            scale: 1.12,
+          }
+        : {
+            x: (position * 290) / count,
+            y: 14,
+            angle: 1.15 + canvas.random.getJitter(0.2),
+            scale: 1.1,
+          }
+    drawPiece(canvas, whole, { ...placement, sauce, tilt: 0.03 })
+  }
+}
+
+export function drawPlateLayout(stage: Stage, dish: Dish): Setting {
+  const centrepiece = findCentrepiece(dish.pieces)
+  const spices = selectRoles(dish.blended, 'seasoning')
+  const body = createBlend(dish.blended)
+  const isPooled =
+    sumGrams(selectRoles(dish.blended, 'liquid')) >
+      Math.max(POOLED_SAUCE_GRAMS, body.grams * 0.6) &&
+    selectRoles(dish.blended, 'flour', 'starch').every(({ grams }) => grams < 20)
+  const isMarinade =
+    !isPooled && (body.grams < 12 || /marina|coat/.test(dish.method)) && body.grams < 60
+  const sides = [
+    ...groupSides(omitComponents(omitRoles(dish.pieces, ...GARNISH_ROLES), [centrepiece])),
+    ...(isPooled || isMarinade
+      ? []
+      : createBlendSides(createBlend(omitComponents(dish.blended, spices)))),
+    ...createBlendSides(createBlend(selectRoles(dish.pieces, 'cream'))),
+  ]
+
+  drawPlate(stage)
+  const canvas = drawSidesBehind(stage, sides)
+  if (isPooled) {
+    const pool = createLiquid(
+      { outline: createEllipse(185, 112), color: body.color, consistency: 'sauce', heapHeight: 3 },
+      canvas.random,
+    )
+    canvas.place(pool, { y: 22, depicts: body.components })
+  }
+  if (centrepiece)
+    drawCentrepiece(canvas, centrepiece, isPooled || isMarinade ? body : createBlend(spices))
+  drawCitrus(canvas.moveTo({ x: -70, y: sides.length > 0 ? 128 : 150, angle: 0.35 }), dish)
+  drawGarnish(
+    canvas.moveTo({ y: -35 }),
+    { ...dish, pieces: stage.canvas.selectUndrawn(dish.pieces) },
+    createEllipse(175, 120),
+  )
+  return { utensil: 'fork' }
+}

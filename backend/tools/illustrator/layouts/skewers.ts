@@ -1,0 +1,106 @@
+import type { FormName } from '../appearance/pieceForms.js'
+import { createBlend } from '../dish/blends.js'
+import { type Component, type Dish, omitComponents, omitRoles, selectRoles } from '../dish/Dish.js'
+import { getKeyword, sharesSentence } from '../dish/recipeText.js'
+import { createBox, createEllipse } from '../math/regions.js'
+import { drawGarnish } from '../scene/garnish.js'
+import { drawPiece } from '../scene/scatter.js'
+import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { createBlendSides, drawSidesBehind, groupSides } from '../scene/sides.js'
+import { createBake } from '../shapes/bakes.js'
+import { createStick } from '../shapes/tableware.js'
+import { splitMixture } from './shaped.js'
+
+const SKEWER_SPACING = 74
+const PIECE_SPACING = 50
+const PIECES_PER_SKEWER = 7
+const THREADED_FORMS: readonly FormName[] = [
+  'chunk',
+  'paleChunk',
+  'searedCube',
+  'prawn',
+  'cherryTomato',
+  'mushroomSlice',
+  'slice',
+  'olive',
+  'taperedHalf',
+]
+
+function isThreaded({ role, name, isCooked }: Component, method: string): boolean {
+  if (role === 'protein') return true
+  if (role === 'grain' || role === 'leaf' || role === 'pulse' || role === 'bread') return false
+  return (
+    sharesSentence(method, getKeyword(name), /thread|skewer them|onto .*(skewer|stick)/) &&
+    (isCooked || !/salad/.test(method))
+  )
+}
+
+function cutForSkewer(component: Component, isGrilled: boolean): Component {
+  const form = THREADED_FORMS.includes(component.form)
+    ? component.form
+    : component.role === 'protein'
+      ? 'chunk'
+      : 'cube'
+  return { ...component, form, isBrowned: isGrilled }
+}
+
+export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
+  const isKofta = [...dish.blended, ...dish.pieces].some(({ form }) => form === 'mince')
+  const { mixture, sauce, accompaniments } = splitMixture(dish)
+  const threaded = isKofta
+    ? []
+    : omitRoles(dish.pieces, 'herb', 'citrus', 'cream').filter((piece) =>
+        isThreaded(piece, dish.method),
+      )
+  const marinade = createBlend(dish.blended)
+  const dip = createBlend([
+    ...(isKofta ? sauce.components : []),
+    ...selectRoles(dish.pieces, 'cream'),
+  ])
+  const sides = [...groupSides(omitComponents(accompaniments, threaded)), ...createBlendSides(dip)]
+  const isGrilled = /grill|griddle|barbecue|bake|fry/.test(dish.method)
+  const proteins = selectRoles(threaded, 'protein')
+  const others = omitComponents(threaded, proteins)
+
+  drawPlate(stage)
+  const plateCanvas = drawSidesBehind(stage, sides, 66)
+  for (const row of [-1, 0, 1]) {
+    const canvas = plateCanvas.moveTo({ x: row * 8, y: row * SKEWER_SPACING, angle: row * 0.04 })
+    canvas.place(createStick(245, 4), { x: 22 })
+    if (threaded.length === 0) {
+      const options = {
+        ...mixture,
+        outline: createBox(160, 33, 32),
+        thickness: 28,
+        bevel: 30,
+        roughness: 0.8,
+        browning: 1,
+        gloss: 0.6,
+      }
+      canvas.place(createBake({ ...options, heatSource: 'griddle' }, canvas.random), {
+        depicts: mixture.components,
+      })
+    }
+    for (let index = 0; index < PIECES_PER_SKEWER; index++) {
+      const group =
+        others.length === 0 || (index % 2 === 0 && proteins.length > 0) ? proteins : others
+      const component =
+        group[(Math.floor(proteins.length > 0 ? index / 2 : index) + (row + 1) * 3) % group.length]
+      if (!component) continue
+      const x = (index - (PIECES_PER_SKEWER - 1) / 2) * PIECE_SPACING
+      drawPiece(canvas, cutForSkewer(component, isGrilled), {
+        x,
+        angle: Math.PI / 2 + canvas.random.getJitter(0.3),
+        sauce: marinade,
+        scale: component.form === 'prawn' ? 0.85 : 1.05,
+        tilt: 0.1,
+      })
+    }
+  }
+  drawGarnish(
+    plateCanvas,
+    { ...dish, pieces: stage.canvas.selectUndrawn(dish.pieces) },
+    createEllipse(170, 110),
+  )
+  return { utensil: 'fork' }
+}

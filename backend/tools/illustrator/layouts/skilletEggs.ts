@@ -1,0 +1,51 @@
+import { createBlend } from '../dish/blends.js'
+import { type Dish, omitComponents, omitRoles, selectFilling, selectRoles } from '../dish/Dish.js'
+import { createEllipse, getPolarPoint } from '../math/regions.js'
+import { clamp, sumBy, TAU } from '../math/scalar.js'
+import { drawGarnish, drawToppings } from '../scene/garnish.js'
+import { drawMixture } from '../scene/mixture.js'
+import { drawPiece } from '../scene/scatter.js'
+import {
+  drawCasserole,
+  drawLiquidFill,
+  drawSkillet,
+  FOOD_RADIUS,
+  type Setting,
+  type Stage,
+} from '../scene/serveware.js'
+import { drawSimmeredPieces } from './simmered.js'
+
+const MIN_SAUCE_GRAMS = 40
+const EGG_RING_RADIUS = 122
+
+export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
+  const eggs = selectRoles([...dish.pieces, ...dish.blended], 'egg')
+  const filling = omitComponents(selectFilling(dish.pieces), eggs)
+  const sauce = createBlend(omitComponents(dish.blended, eggs), filling)
+  const outline = createEllipse(FOOD_RADIUS)
+
+  if (stage.canvas.random.getBoolean(0.7)) drawSkillet(stage)
+  else drawCasserole(stage)
+  const hasSauce = sauce.grams >= MIN_SAUCE_GRAMS || filling.some(({ name }) => name === 'tomato')
+  const canvas = (
+    hasSauce ? drawLiquidFill(stage.canvas, sauce, 'sauce') : stage.canvas.clipTo(outline)
+  ).rotateRandomly()
+  if (hasSauce) drawSimmeredPieces(canvas, filling, sauce, outline, 0.7)
+  else drawMixture(canvas, filling, outline, { sauce, coverage: 2.1 })
+
+  // The pan holds two servings.
+  const eggCount = clamp(Math.round(sumBy(eggs, ({ unitCount }) => unitCount) * 2), 2, 4)
+  const spots = Array.from({ length: eggCount }, (_, index) => ({
+    ...getPolarPoint(
+      (index * TAU) / eggCount + canvas.random.getJitter(0.15),
+      EGG_RING_RADIUS + canvas.random.getJitter(10),
+    ),
+    radius: 60,
+  }))
+  for (const egg of eggs) {
+    for (const { x, y } of spots) drawPiece(canvas, egg, { x, y, tilt: 0, scale: 1.05 })
+  }
+  drawToppings(canvas, dish.pieces, createEllipse(225), 1, spots)
+  drawGarnish(canvas, { ...dish, pieces: omitRoles(dish.pieces, 'topping') }, createEllipse(215))
+  return {}
+}

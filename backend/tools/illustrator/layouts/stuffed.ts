@@ -1,0 +1,115 @@
+import { createBlend } from '../dish/blends.js'
+import {
+  type Dish,
+  divideComponents,
+  divideDish,
+  omitComponents,
+  selectFilling,
+} from '../dish/Dish.js'
+import type { Color } from '../math/color.js'
+import {
+  createBox,
+  createEllipse,
+  getPolarPoint,
+  type Outline,
+  type Point,
+} from '../math/regions.js'
+import { TAU } from '../math/scalar.js'
+import { drawGarnish } from '../scene/garnish.js'
+import { drawMixture } from '../scene/mixture.js'
+import { drawPlate, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
+import { createShell } from '../shapes/bakes.js'
+import { createLiquid } from '../shapes/liquids.js'
+
+interface ShellForm {
+  outline: Outline
+  lobeDepth: number
+  positions: readonly Point[]
+}
+
+const LONG_SHELL: ShellForm = {
+  outline: createEllipse(205, 102),
+  lobeDepth: 0,
+  positions: [
+    { x: -18, y: -106 },
+    { x: 18, y: 106 },
+  ],
+}
+const PEPPER_SHELL: ShellForm = {
+  outline: createBox(142, 104, 84),
+  lobeDepth: 9,
+  positions: [
+    { x: -32, y: -114 },
+    { x: 32, y: 114 },
+  ],
+}
+const ROUND_SHELL: ShellForm = {
+  outline: createEllipse(112),
+  lobeDepth: 0,
+  positions: [0, 1, 2].map((index) => getPolarPoint((index * TAU) / 3, 132)),
+}
+const SMALL_SHELL: ShellForm = {
+  outline: createEllipse(92, 68),
+  lobeDepth: 0,
+  positions: [0, 1, 2, 3, 4].map((index) => getPolarPoint((index * TAU) / 5, 152)),
+}
+
+/** Shell colours of ingredients whose pieces do not show their skin. */
+const SHELL_SKINS: Readonly<Record<string, Color>> = {
+  egg: 0xfffcf3,
+  potatoes: 0xb07c40,
+  'butternut squash': 0xdca058,
+  avocado: 0x2c4418,
+}
+
+function chooseShellForm(name: string): ShellForm {
+  if (/aubergine|courgette|potato|squash|plantain|cucumber|celery|chicken|fillet/.test(name))
+    return LONG_SHELL
+  if (/pepper|avocado|pear/.test(name)) return PEPPER_SHELL
+  if (/egg|date|jalapeño|apricot|chestnut|cherry|fig|prune/.test(name)) return SMALL_SHELL
+  return ROUND_SHELL
+}
+
+/** The recipe's first ingredient is the shell. */
+export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
+  const shell = dish.firstComponent
+  const { outline, lobeDepth, positions } = chooseShellForm(shell.name)
+  const palette = { ...shell.palette, skin: SHELL_SKINS[shell.name] ?? shell.palette.skin }
+  const portion = divideDish(
+    { ...dish, pieces: omitComponents(dish.pieces, [shell]) },
+    positions.length,
+  )
+  const filling = selectFilling(portion.pieces)
+  const salad = filling.filter(({ role, isCooked }) => role === 'leaf' && !isCooked)
+  const binder = createBlend(
+    shell.role === 'egg' ? [shell, ...dish.blended] : dish.blended,
+    filling,
+  )
+  const cavity = createEllipse(outline.extentX - 22, outline.extentY - 22)
+
+  drawPlate(stage)
+  const plateCanvas = stage.canvas.moveTo({ angle: stage.canvas.random.pickItem([-0.6, 0.5, 1.1]) })
+  drawMixture(
+    plateCanvas,
+    divideComponents(salad, 1 / positions.length),
+    createEllipse(FOOD_RADIUS),
+  )
+  for (const position of positions) {
+    const canvas = plateCanvas.moveTo({ ...position, angle: plateCanvas.random.getJitter(0.12) })
+    canvas.place(createShell(palette, outline, lobeDepth, canvas.random), { depicts: [shell] })
+    canvas.place(
+      createLiquid(
+        { outline: cavity, color: binder.color, consistency: 'mash', heapHeight: 12 },
+        canvas.random,
+      ),
+      { depicts: binder.components },
+    )
+    drawMixture(canvas, omitComponents(filling, salad), cavity, {
+      sauce: binder,
+      scale: 0.66,
+      coverage: binder.grams > 60 ? 0.8 : 1.7,
+    })
+    drawGarnish(canvas, portion, cavity, 0.8)
+  }
+  return { utensil: 'fork' }
+}

@@ -1,0 +1,148 @@
+import type { Blend } from '../dish/blends.js'
+import type { Dish } from '../dish/Dish.js'
+import { createBox, createEllipse, getPolarPoint, type Outline } from '../math/regions.js'
+import { type Consistency, createLiquid } from '../shapes/liquids.js'
+import type { Utensil } from '../shapes/tableware.js'
+import { createBoard, createHandle, createVessel, type Glaze } from '../shapes/vessels.js'
+import type { Canvas } from './Canvas.js'
+import { CAST_IRON, type Theme } from './themes.js'
+
+export const PLATE_RADIUS = 286
+/** Radius of the area that food can cover on a plate, or in a bowl or pan. */
+export const FOOD_RADIUS = 246
+/** Elevation of the surface of a liquid in a bowl or pan. */
+export const LIQUID_ELEVATION = 40
+const WOOD_COLORS = [0xb98350, 0xd0a46c, 0x9c6a40] as const
+
+/** The surface on which a layout draws: a canvas with the table setting's colours. */
+export interface Stage {
+  canvas: Canvas
+  theme: Theme
+}
+
+/** What a layout needs from the table setting around it. */
+export interface Setting {
+  utensil?: Utensil
+  /** The vessel fills the width of the image. */
+  isWide?: boolean
+}
+
+export type Layout = (stage: Stage, dish: Dish) => Setting
+
+function drawRoundVessel(
+  { canvas, theme }: Stage,
+  radius: number,
+  depth: number,
+  wallWidth: number,
+): void {
+  const decoration = canvas.random.pickItem(['plain', 'plain', 'banded', 'fluted'] as const)
+  canvas.place(
+    createVessel({
+      outline: createEllipse(radius),
+      glaze: theme.glaze,
+      depth,
+      wallWidth,
+      decoration,
+    }),
+    { elevation: 0 },
+  )
+}
+
+export function drawPlate(stage: Stage, radius = PLATE_RADIUS): void {
+  drawRoundVessel(stage, radius, 18, Math.min(46, radius * 0.25))
+}
+
+export function drawBowl(stage: Stage, radius = PLATE_RADIUS - 4): void {
+  drawRoundVessel(stage, radius, Math.min(58, radius * 0.3), Math.min(58, radius * 0.3))
+}
+
+export function drawSkillet({ canvas }: Stage): void {
+  const angle = canvas.random.pickItem([-0.5, 0.45, Math.PI + 0.5, Math.PI - 0.45])
+  const handle = createHandle(createBox(150, 29, 26), createEllipse(17, 10), CAST_IRON)
+  canvas.place(handle, { ...getPolarPoint(angle, 400), angle, elevation: 48 })
+  canvas.place(
+    createVessel({ outline: createEllipse(280), glaze: CAST_IRON, depth: 46, wallWidth: 30 }),
+    { elevation: 0 },
+  )
+}
+
+function drawLoopHandles(canvas: Canvas, distance: number, glaze: Glaze): void {
+  const handle = createHandle(createBox(56, 78, 38), createBox(11, 50, 11), glaze)
+  for (const angle of [0, Math.PI])
+    canvas.place(handle, { ...getPolarPoint(angle, distance), angle, elevation: 46 })
+}
+
+/** A round pot with two handles. */
+export function drawCasserole({ canvas, theme }: Stage): void {
+  const glaze = canvas.random.pickItem([theme.glaze, CAST_IRON])
+  drawLoopHandles(canvas.rotateRandomly(0.5), 278, glaze)
+  canvas.place(createVessel({ outline: createEllipse(278), glaze, depth: 50, wallWidth: 28 }), {
+    elevation: 0,
+  })
+}
+
+/** Returns the area that food can cover. */
+export function drawBakingDish(
+  { canvas, theme }: Stage,
+  isOval = canvas.random.getBoolean(0.3),
+): Outline {
+  const createOutline = (inset: number) =>
+    isOval
+      ? createEllipse(345 - inset, 268 - inset)
+      : createBox(335 - inset, 252 - inset, 72 - inset)
+  drawLoopHandles(canvas, 330, theme.glaze)
+  canvas.place(
+    createVessel({ outline: createOutline(0), glaze: theme.glaze, depth: 42, wallWidth: 28 }),
+    { elevation: 0 },
+  )
+  return createOutline(29)
+}
+
+export function drawBoard({ canvas }: Stage): void {
+  const { random } = canvas
+  canvas.place(createBoard(createBox(366, 262, 46), random.pickItem(WOOD_COLORS), random), {
+    elevation: 8,
+  })
+}
+
+/** A plate, or less often a board, for food that is eaten by hand. */
+export function drawPlateOrBoard(stage: Stage): Setting {
+  const isBoard = stage.canvas.random.getBoolean(0.3)
+  if (isBoard) drawBoard(stage)
+  else drawPlate(stage)
+  return isBoard ? { isWide: true } : { utensil: 'fork' }
+}
+
+/** A small bowl of sauce, standing on a plate or board. */
+export function drawRamekin(
+  { canvas, theme }: Stage,
+  sauce: Blend,
+  radius: number,
+  hasOil = false,
+): void {
+  const vessel = createVessel({
+    outline: createEllipse(radius),
+    glaze: theme.glaze,
+    depth: 36,
+    wallWidth: 20,
+  })
+  canvas.place(vessel, { elevation: 22 })
+  const outline = createEllipse(radius - 15)
+  const liquid = createLiquid(
+    { outline, color: sauce.color, consistency: 'whipped', hasOil },
+    canvas.random,
+  )
+  canvas.place(liquid, { elevation: 54, depicts: sauce.components })
+}
+
+/** Fills a vessel and returns a canvas clipped to the liquid. */
+export function drawLiquidFill(
+  canvas: Canvas,
+  blend: Blend,
+  consistency: Consistency,
+  outline = createEllipse(FOOD_RADIUS + 3),
+): Canvas {
+  const liquid = createLiquid({ outline, color: blend.color, consistency }, canvas.random)
+  canvas.place(liquid, { elevation: LIQUID_ELEVATION, depicts: blend.components })
+  return canvas.clipTo(outline)
+}

@@ -1,0 +1,193 @@
+import { getPieceForm } from '../appearance/pieceForms.js'
+import type { Blend } from '../dish/blends.js'
+import {
+  type Component,
+  omitComponents,
+  omitRoles,
+  selectRoles,
+  STARCH_ROLES,
+  sumArea,
+  sumGrams,
+} from '../dish/Dish.js'
+import { createEllipse, createEllipseOfArea, type Outline } from '../math/regions.js'
+import { clamp, smoothStep, sumBy, TAU } from '../math/scalar.js'
+import { createLiquid } from '../shapes/liquids.js'
+import type { Canvas } from './Canvas.js'
+import { drawMixture } from './mixture.js'
+import { drawFan, drawPiece } from './scatter.js'
+import { drawRamekin, type Stage } from './serveware.js'
+import { drawBreadPieces, drawStarchHeap } from './starch.js'
+
+/** Lighter vegetables are mixed together instead of getting a heap of their own. */
+const MIN_SEPARATE_GRAMS = 55
+const MIN_MASH_GRAMS = 60
+const MIN_RAMEKIN_GRAMS = 12
+
+/** One heap on a plate. It is drawn around the origin, with its long axis along x. */
+export interface Side {
+  area: number
+  /** Sides with a higher layer are drawn over their neighbours. */
+  layer: number
+  draw(stage: Stage, outline: Outline): void
+}
+
+/** An elliptical band, or part of one, along which sides are arranged. */
+export interface Ring {
+  radiusX: number
+  radiusY: number
+  halfWidth: number
+  fromAngle: number
+  toAngle: number
+}
+
+export function useWholeForm(component: Component): Component {
+  return { ...component, form: component.wholeForm }
+}
+
+function drawSingleSide(
+  canvas: Canvas,
+  component: Component,
+  outline: Outline,
+  sauce: Blend | undefined,
+): void {
+  const { role, area, form } = component
+  const { fan, footprint } = getPieceForm(form)
+  if (role === 'grain' || role === 'noodle') {
+    drawStarchHeap(canvas, component, area, clamp(area / Math.PI / outline.extentY ** 2, 1, 1.9))
+  } else if (role === 'bread') {
+    drawBreadPieces(canvas, component, outline.extentX * 2)
+  } else if (fan) {
+    drawFan(canvas, component, outline.extentX * 2, {
+      sauce,
+      scale: clamp(outline.extentY / 95, 0.8, 1),
+    })
+  } else if (footprint > 70 && role === 'protein') {
+    drawPiece(canvas, component, { angle: 0, scale: 0.9, sauce })
+  } else {
+    drawMixture(canvas, [component], outline, { sauce, coverage: 1.6 })
+  }
+}
+
+export function createSingleSide(component: Component, sauce?: Blend): Side {
+  const whole = useWholeForm(component)
+  const isBed = ['grain', 'noodle', 'leaf', 'bread'].includes(component.role)
+  return {
+    area: Math.min(component.area, 60000),
+    layer: isBed ? 0 : component.role === 'protein' || component.role === 'egg' ? 3 : 2,
+    draw: ({ canvas }, outline) => drawSingleSide(canvas, whole, outline, sauce),
+  }
+}
+
+export function createMixedSide(components: readonly Component[], sauce?: Blend): Side {
+  return {
+    area: Math.min(sumArea(components), 80000),
+    layer: 1,
+    draw: ({ canvas }, outline) =>
+      void drawMixture(canvas, components, outline, { sauce, scale: 0.88 }),
+  }
+}
+
+/** A mash if the blend is substantial, and otherwise a sauce in a ramekin. */
+export function createBlendSides(blend: Blend): Side[] {
+  if (blend.grams < MIN_RAMEKIN_GRAMS) return []
+  const solidGrams = sumGrams(omitRoles(blend.components, 'cream', 'liquid', 'seasoning', 'citrus'))
+  const isMash =
+    solidGrams >= MIN_MASH_GRAMS ||
+    selectRoles(blend.components, 'flour').some(({ grams }) => grams > 20)
+  if (!isMash) return [{ area: 14000, layer: 4, draw: (stage) => drawRamekin(stage, blend, 70) }]
+  const area = clamp(blend.grams * 220, 18000, 48000)
+  const drawMash = ({ canvas }: Stage) => {
+    const outline = createEllipseOfArea(area, 1.4)
+    const shape = createLiquid(
+      { outline, color: blend.color, consistency: 'mash', heapHeight: 24 },
+      canvas.random,
+    )
+    canvas.place(shape, { depicts: blend.components })
+  }
+  return [{ area, layer: 0, draw: drawMash }]
+}
+
+/** Gives starch, protein and long vegetables their own heaps, and mixes the rest. */
+export function groupSides(components: readonly Component[], sauce?: Blend): Side[] {
+  const separate = components.filter(
+    (component) =>
+      ['protein', 'egg', ...STARCH_ROLES].includes(component.role) ||
+      (component.grams >= MIN_SEPARATE_GRAMS &&
+        getPieceForm(component.wholeForm).fan &&
+        component.isInTitle),
+  )
+  const rest = omitComponents(components, separate)
+  const mixtures = [
+    rest.filter(({ isCooked }) => isCooked),
+    rest.filter(({ isCooked }) => !isCooked),
+  ]
+  return [
+    ...separate.map((component) => createSingleSide(component)),
+    ...mixtures.flatMap((mixture) => {
+      const [first, second] = mixture
+      if (!first) return []
+      return [second ? createMixedSide(mixture, sauce) : createSingleSide(first, sauce)]
+    }),
+  ]
+}
+
+/** Shares the ring between the sides by their size. */
+export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): void {
+  const { canvas } = stage
+  const getShare = (side: Side) => Math.sqrt(Math.max(side.area, 6000))
+  const anglePerShare = (ring.toAngle - ring.fromAngle) / sumBy(sides, getShare)
+  const ordered = canvas.random.shuffleItems(sides)
+  const slots = ordered.map((side, index) => {
+    const span = getShare(side) * anglePerShare
+    return {
+      side,
+      span,
+      angle: ring.fromAngle + sumBy(ordered.slice(0, index), getShare) * anglePerShare + span / 2,
+    }
+  })
+  for (const { side, span, angle } of slots.toSorted(
+    (first, second) => first.side.layer - second.side.layer,
+  )) {
+    const meanRadius = (ring.radiusX + ring.radiusY) / 2
+    const maxLength = Math.min(meanRadius * 1.35, (span * meanRadius) / 2 + 22)
+    const extentY = clamp(Math.sqrt(side.area / 2.4), 52, ring.halfWidth)
+    const extentX = clamp((side.area * 1.5) / Math.PI / extentY, 52, Math.max(52, maxLength))
+    // A long heap is straight, so it moves inwards to keep its ends inside the ring.
+    const pull = 1 - 0.2 * smoothStep(110, 200, extentX)
+    const position = {
+      x: Math.cos(angle) * ring.radiusX * pull,
+      y: Math.sin(angle) * ring.radiusY * pull,
+      angle: angle + Math.PI / 2,
+    }
+    side.draw({ ...stage, canvas: canvas.moveTo(position) }, createEllipse(extentX, extentY))
+  }
+}
+
+/** The far half of a plate whose centrepiece lies towards +y. */
+export const FAR_SIDE_RING: Ring = {
+  radiusX: 150,
+  radiusY: 138,
+  halfWidth: 100,
+  fromAngle: -Math.PI - 0.25,
+  toAngle: 0.25,
+}
+export const FULL_RING: Ring = {
+  radiusX: 138,
+  radiusY: 138,
+  halfWidth: 108,
+  fromAngle: 0,
+  toAngle: TAU,
+}
+
+/** Draws the sides on the far half of a plate, and returns the canvas for the centrepiece. */
+export function drawSidesBehind(
+  stage: Stage,
+  sides: readonly Side[],
+  centrepieceOffset = 72,
+): Canvas {
+  const canvas = stage.canvas.moveTo({
+    angle: stage.canvas.random.pickItem([-0.9, -0.45, 0.4, 0.85]),
+  })
+  drawSides({ ...stage, canvas }, sides, FAR_SIDE_RING)
+  return sides.length > 0 ? canvas.moveTo({ y: centrepieceOffset }) : canvas.moveTo({ scale: 1.15 })
+}

@@ -1,0 +1,38 @@
+import type { Random } from '../math/Random.js'
+import { getBevel, getDome, getLength, smoothStep, TAU } from '../math/scalar.js'
+import { OUTSIDE, type Shape } from '../render/Placement.js'
+import type { Palette } from './palette.js'
+
+export function createPenne({ color, accent }: Palette, random: Random): Shape {
+  const tint = random.getNumber(0, 0.5)
+  return {
+    extentX: 50,
+    extentY: 13,
+    sample(x, y, material) {
+      const along = x + y * 0.9
+      const section = getDome(y / 13)
+      if (Math.abs(along) > 32 + section * 5) return OUTSIDE
+      const opening = smoothStep(1, 0.7, getLength((along - 29) / 6, y / 10))
+      const ridge = Math.cos(y * 1.5)
+      material.setSurface(color, 0.55)
+      material.mixColor(accent, tint - ridge * 0.2 + opening)
+      return 3 + section * 13 + ridge * 0.45 - opening * 8
+    },
+  }
+}
+
+export function createFusilli({ color, accent }: Palette, random: Random): Shape {
+  const phaseOffset = random.getNumber(0, TAU)
+  return {
+    extentX: 40,
+    extentY: 16,
+    sample(x, y, material) {
+      const blade = Math.abs(Math.sin((x + y * 0.7) * 0.2 + phaseOffset))
+      const across = y / ((9 + blade * 6.5) * getBevel(40 - Math.abs(x), 8))
+      if (!(Math.abs(across) < 1)) return OUTSIDE
+      material.setSurface(color, 0.55)
+      material.mixColor(accent, 0.9 - blade)
+      return 3 + getDome(across) * (7 + blade * blade * 7)
+    },
+  }
+}
