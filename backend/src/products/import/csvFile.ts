@@ -1,37 +1,36 @@
+// Papa Parse is used here because csv-parse, which reads the content files, is several times slower.
 import { createReadStream } from 'node:fs'
-import { buffer } from 'node:stream/consumers'
-import { CsvError, parse, type Options } from 'csv-parse'
-import { parse as parseSync } from 'csv-parse/sync'
+import { Readable } from 'node:stream'
+import { text as readText } from 'node:stream/consumers'
+import Papa from 'papaparse'
 import { normalizeIdentifier } from './columns.js'
 
 const DELIMITERS = [',', ';', '\t']
 const HEADER_SEARCH_BYTES = 65_536
-const LINE_BREAK_PATTERN = /\r\n|\r|\n/g
-
-const PARSER_OPTIONS = {
-  bom: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-  // Bounds the memory that an unclosed quote can take.
-  max_record_size: 1_000_000,
-} satisfies Options
+// Without a limit, an unclosed quote would buffer the rest of the file as one record.
+const MAX_RECORD_BYTES = 1_000_000
 
 interface CsvLayout {
   delimiter: string
+  newline: '\n' | '\r'
   headerLineNumber: number
   headerCells: string[]
 }
 
-interface CsvRecord {
+export interface CsvRecord {
   lineNumber: number
   cells: string[]
-  /** The approximate position in the file, for progress reports. */
-  byteOffset: number
 }
 
-function countLines(cells: string[]): number {
-  return cells.reduce((count, cell) => count + (cell.match(LINE_BREAK_PATTERN)?.length ?? 0), 1)
+interface ParsedChunk extends Papa.ParseResult<string[]> {
+  bytesRead: number
+}
+
+function countLines(cells: string[], newline: string): number {
+  return cells.reduce(
+    (count, cell) => (cell.includes(newline) ? count + cell.split(newline).length - 1 : count),
+    1,
+  )
 }
 
 function isHeader(cells: string[]): boolean {
@@ -41,20 +40,18 @@ function isHeader(cells: string[]): boolean {
 
 /** Finds the delimiter and the header, which is the first row with a barcode column. */
 export async function findCsvLayout(filePath: string): Promise<CsvLayout> {
-  const sample = await buffer(createReadStream(filePath, { end: HEADER_SEARCH_BYTES - 1 }))
-  if (sample.length === 0) throw new Error('The file is empty')
+  const sample = await readText(createReadStream(filePath, { end: HEADER_SEARCH_BYTES - 1 }))
+  if (sample.trim() === '') throw new Error('The file is empty')
 
   for (const delimiter of DELIMITERS) {
-    // The sample can end inside a quoted value. readCsvRecords reports real syntax errors.
-    const records = parseSync(sample, {
-      ...PARSER_OPTIONS,
-      delimiter,
-      skip_records_with_error: true,
-    })
+    // Splitting at LF also reads CRLF and mixed files, because cells are trimmed.
+    const newline = Papa.parse(sample, { delimiter }).meta.linebreak === '\r' ? '\r' : '\n'
     let lineNumber = 1
-    for (const cells of records) {
-      if (isHeader(cells)) return { delimiter, headerLineNumber: lineNumber, headerCells: cells }
-      lineNumber += countLines(cells)
+    for (const cells of Papa.parse<string[]>(sample, { delimiter, newline }).data) {
+      if (isHeader(cells)) {
+        return { delimiter, newline, headerLineNumber: lineNumber, headerCells: cells }
+      }
+      lineNumber += countLines(cells, newline)
     }
   }
   throw new Error(
@@ -62,39 +59,50 @@ export async function findCsvLayout(filePath: string): Promise<CsvLayout> {
   )
 }
 
-function createUnclosedQuoteError(lineNumber: number, cause?: unknown): Error {
-  return new Error(`A quote that opens at or after line ${lineNumber} is not closed`, { cause })
-}
-
-/** With relax_quotes, an unclosed quote yields one cell that keeps it and holds the next rows. */
-function hasUnclosedQuote(cell: string): boolean {
-  return cell.startsWith('"') && countLines([cell]) > 1
-}
-
-/** Streams the non-empty records below the header. */
-export async function* readCsvRecords(
+/** Adapts Papa Parse's callbacks to a stream with backpressure. */
+function parseChunks(
   filePath: string,
-  { delimiter, headerLineNumber, headerCells }: CsvLayout,
-): AsyncGenerator<CsvRecord> {
-  const file = createReadStream(filePath)
-  const parser = parse({ ...PARSER_OPTIONS, delimiter, from_line: headerLineNumber, from: 2 })
-  file.on('error', (error) => parser.destroy(error))
-  const records: AsyncIterable<string[]> = file.pipe(parser)
+  { delimiter, newline }: CsvLayout,
+): AsyncIterable<ParsedChunk> {
+  const file = createReadStream(filePath, 'utf8')
+  const chunks = new Readable({ objectMode: true, highWaterMark: 1, read: () => file.resume() })
+  chunks.on('close', () => file.destroy())
+  Papa.parse<string[]>(file, {
+    delimiter,
+    newline,
+    beforeFirstChunk: (text) => text.replace(Papa.BYTE_ORDER_MARK, ''),
+    chunk(result) {
+      if (!chunks.push({ ...result, bytesRead: file.bytesRead })) file.pause()
+    },
+    complete: () => chunks.push(null),
+    error: (error) => chunks.destroy(error),
+  })
+  return chunks
+}
 
-  // Counted here because the parser's `info` option copies its whole state for every record.
-  let lineNumber = headerLineNumber + countLines(headerCells)
-  try {
-    for await (const cells of records) {
-      if (cells.some(hasUnclosedQuote)) throw createUnclosedQuoteError(lineNumber)
-      if (cells.some((cell) => cell.trim() !== '')) {
-        yield { lineNumber, cells, byteOffset: file.bytesRead }
-      }
-      lineNumber += countLines(cells)
+function createQuoteError(lineNumber: number): Error {
+  return new Error(`Line ${lineNumber}: a value opens with a quote but does not end with one`)
+}
+
+/** Streams the non-empty records below the header, in batches. */
+export async function* readCsvBatches(
+  filePath: string,
+  layout: CsvLayout,
+): AsyncGenerator<{ records: CsvRecord[]; bytesRead: number }> {
+  let lineNumber = 1
+  let bytesReadAtLastRecord = 0
+  for await (const { data, errors, bytesRead } of parseChunks(filePath, layout)) {
+    if (data.length > 0) bytesReadAtLastRecord = bytesRead
+    if (bytesRead - bytesReadAtLastRecord > MAX_RECORD_BYTES) throw createQuoteError(lineNumber)
+
+    const records: CsvRecord[] = []
+    for (const [index, cells] of data.entries()) {
+      // A quote error fails the file, since the value can have absorbed the rows that follow.
+      if (errors.some((error) => error.row === index)) throw createQuoteError(lineNumber)
+      const isEmpty = cells.every((cell) => cell.trim() === '')
+      if (lineNumber > layout.headerLineNumber && !isEmpty) records.push({ lineNumber, cells })
+      lineNumber += countLines(cells, layout.newline)
     }
-  } catch (error) {
-    // PARSER_OPTIONS relaxes every other syntax error.
-    throw error instanceof CsvError ? createUnclosedQuoteError(lineNumber, error) : error
-  } finally {
-    file.destroy()
+    yield { records, bytesRead }
   }
 }

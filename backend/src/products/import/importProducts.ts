@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises'
 import type pg from 'pg'
 import { runTransaction } from '../../database/pool.js'
 import { parseHeader } from './columns.js'
-import { findCsvLayout, readCsvRecords } from './csvFile.js'
+import { findCsvLayout, readCsvBatches, type CsvRecord } from './csvFile.js'
 import { InvalidRowError } from './parseCells.js'
 import { parseProductRow } from './parseRow.js'
 import {
@@ -11,8 +11,6 @@ import {
   stageProducts,
   type ProductRow,
 } from './stagingRepository.js'
-
-const BATCH_SIZE = 500
 
 export interface SkippedRow {
   lineNumber: number
@@ -26,7 +24,7 @@ export interface ImportListener {
   onMergeStart?: () => void
 }
 
-export interface ImportSummary {
+interface ImportSummary {
   insertedCount: number
   updatedCount: number
   unchangedCount: number
@@ -50,23 +48,22 @@ export async function importProducts(
     listener.onSkippedRow(row)
   }
 
-  async function* readValidBatches(): AsyncGenerator<ProductRow[]> {
-    let batch: ProductRow[] = []
-    for await (const { lineNumber, cells, byteOffset } of readCsvRecords(filePath, layout)) {
-      rowCount += 1
-      try {
-        batch.push({ lineNumber, product: parseProductRow(cells, header) })
-      } catch (error) {
-        if (!(error instanceof InvalidRowError)) throw error
-        skipRow({ lineNumber, reason: error.message })
-      }
-      if (batch.length === BATCH_SIZE) {
-        yield batch
-        batch = []
-        listener.onProgress?.({ rowCount, readPercent: (100 * byteOffset) / fileSizeBytes })
-      }
+  function parseRecord({ lineNumber, cells }: CsvRecord): ProductRow | null {
+    try {
+      return { lineNumber, product: parseProductRow(cells, header) }
+    } catch (error) {
+      if (!(error instanceof InvalidRowError)) throw error
+      skipRow({ lineNumber, reason: error.message })
+      return null
     }
-    if (batch.length > 0) yield batch
+  }
+
+  async function* readValidBatches(): AsyncGenerator<ProductRow[]> {
+    for await (const { records, bytesRead } of readCsvBatches(filePath, layout)) {
+      rowCount += records.length
+      yield records.map(parseRecord).filter((row) => row !== null)
+      listener.onProgress?.({ rowCount, readPercent: (100 * bytesRead) / fileSizeBytes })
+    }
   }
 
   return runTransaction(pool, async (client) => {

@@ -5,6 +5,7 @@ const NUMBER_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?e\+?\d+$/i
 // Pure fat has under 4,000 kJ per 100 g, so only these values can hold a thousands separator.
 const AMBIGUOUS_KJ_PATTERN = /^[1-3][.,]\d{3}$/
+const THOUSANDS_SPACE_PATTERN = /^(\d)\s(\d{3})\b/
 const MAX_GRAMS = 100
 const UPC_A_LENGTH = 12
 const BARCODE_FIX = 'format the column as text and export it again from the source'
@@ -70,7 +71,7 @@ export function parseEnergy(column: 'energy_kj' | 'kcal', text: string): number 
   if (column === 'energy_kj' && AMBIGUOUS_KJ_PATTERN.test(text)) {
     throw createCellError(column, text, 'is ambiguous; remove the thousands separator or a decimal')
   }
-  return parseNonNegativeNumber(column, text)
+  return parseNonNegativeNumber(column, text.replace(THOUSANDS_SPACE_PATTERN, '$1$2'))
 }
 
 export function parseGrams(column: Column, text: string): number | null {

@@ -3,28 +3,25 @@ import type pg from 'pg'
 import { from as copyFrom } from 'pg-copy-streams'
 import type { StoredProduct } from '../schemas.js'
 
-const FIELD_BY_COLUMN = {
-  barcode: 'barcode',
-  name: 'name',
-  brand: 'brand',
-  category: 'category',
-  basis: 'basis',
-  partner_grade: 'partnerGrade',
-  energy_kj: 'energyKj',
-  kcal: 'kcal',
-  carbs_g: 'carbsG',
-  sugars_g: 'sugarsG',
-  fibre_g: 'fibreG',
-  fat_g: 'fatG',
-  sat_fat_g: 'satFatG',
-  protein_g: 'proteinG',
-  salt_g: 'saltG',
-  fruit_veg_legume_percent: 'fruitVegLegumePercent',
-  has_sweetener: 'hasSweetener',
-} as const satisfies Record<string, keyof StoredProduct>
-
-const FIELDS = Object.values(FIELD_BY_COLUMN)
-const COLUMNS = Object.keys(FIELD_BY_COLUMN)
+const COLUMNS = [
+  'barcode',
+  'name',
+  'brand',
+  'category',
+  'basis',
+  'partner_grade',
+  'energy_kj',
+  'kcal',
+  'carbs_g',
+  'sugars_g',
+  'fibre_g',
+  'fat_g',
+  'sat_fat_g',
+  'protein_g',
+  'salt_g',
+  'fruit_veg_legume_percent',
+  'has_sweetener',
+]
 const COLUMN_LIST = COLUMNS.join(', ')
 
 const listColumnsOf = (table: string) => COLUMNS.map((column) => `${table}.${column}`).join(', ')
@@ -34,13 +31,33 @@ export interface ProductRow {
   product: StoredProduct
 }
 
-function formatCsvValue(value: string | number | boolean | null): string {
-  if (value === null) return ''
-  return typeof value === 'string' ? `"${value.replaceAll('"', '""')}"` : String(value)
+function quoteText(text: string | null): string | null {
+  return text === null ? null : `"${text.replaceAll('"', '""')}"`
 }
 
+/** Formats the line number, then COLUMNS in order. `join` writes null as empty, which is NULL. */
 function formatCsvLine({ lineNumber, product }: ProductRow): string {
-  return `${lineNumber},${FIELDS.map((field) => formatCsvValue(product[field])).join(',')}\n`
+  const values = [
+    lineNumber,
+    product.barcode,
+    quoteText(product.name),
+    quoteText(product.brand),
+    product.category,
+    product.basis,
+    product.partnerGrade,
+    product.energyKj,
+    product.kcal,
+    product.carbsG,
+    product.sugarsG,
+    product.fibreG,
+    product.fatG,
+    product.satFatG,
+    product.proteinG,
+    product.saltG,
+    product.fruitVegLegumePercent,
+    product.hasSweetener,
+  ]
+  return `${values.join(',')}\n`
 }
 
 /** Copies the rows into staged_products, a table that lasts until the transaction ends. */
