@@ -1,7 +1,7 @@
 import type { Random } from '../math/Random.js'
 import { createBox, createEllipse } from '../math/regions.js'
 import type { Shape } from '../render/Placement.js'
-import { createBake } from '../shapes/bakes.js'
+import { createMelt, createShapedMince } from '../shapes/bakes.js'
 import { createBlueberry, createDrupeletBerry, createTaperedHalf } from '../shapes/berries.js'
 import { createBreadSlice, createCracker, createFlatbreadWedge } from '../shapes/breads.js'
 import { createChunk, createCube, createCurd, createFlake } from '../shapes/chunks.js'
@@ -54,20 +54,6 @@ function createCherryTomato(palette: Palette, random: Random): Shape {
     : createTomatoHalf({ ...palette, radius: 29 }, random)
 }
 
-function createMelt({ color }: Palette, random: Random): Shape {
-  const outline = createEllipse(random.getNumber(30, 44), 24)
-  const options = {
-    outline,
-    color,
-    thickness: 4,
-    bevel: 12,
-    roughness: 0.5,
-    browning: 0.55,
-    gloss: 0.65,
-  }
-  return { ...createBake({ ...options, heatSource: 'griddle' }, random), behavior: 'flexible' }
-}
-
 export const PIECE_FORMS = {
   seed: defineForm(3, createOvoid, { length: 3.8, width: 2.2, taper: 0.3 }),
   kernel: defineForm(8, createOvoid, { length: 11, width: 6, thickness: 3.5, taper: 0.3 }),
@@ -102,6 +88,7 @@ export const PIECE_FORMS = {
     gloss: 0.5,
     roughness: 0.07,
   }),
+  driedFruit: defineForm(29, createOvoid, { length: 42, width: 21, gloss: 0.75, roughness: 0.3 }),
   chickpea: { footprint: 14, createShape: createChickpea },
   almond: { footprint: 17, createShape: createAlmond },
   lobedNut: { footprint: 22, createShape: createLobedNut },
@@ -122,6 +109,7 @@ export const PIECE_FORMS = {
   searedCube: defineForm(29, createCube, { length: 26, gloss: 0.68, isSeared: true }),
   chunk: defineForm(33, createChunk, { length: 36, width: 26, searing: 0.85 }),
   paleChunk: defineForm(33, createChunk, { length: 37, width: 26, searing: 0.2 }),
+  softChunk: defineForm(21, createChunk, { length: 23, width: 17, searing: 0 }),
   meatStrip: defineForm(29, createChunk, { length: 50, width: 15, searing: 0.8 }),
   pulledMeat: defineForm(23, createChunk, { length: 42, width: 11, searing: 0.25 }),
   fishFlake: { footprint: 27, createShape: createFlake },
@@ -213,6 +201,12 @@ export const PIECE_FORMS = {
 
   shortPasta: { footprint: 23, createShape: createPenne },
   twistedPasta: { footprint: 22, createShape: createFusilli },
+  pastaRibbon: defineForm(36, createArc, {
+    radius: 80,
+    halfAngle: 0.85,
+    width: 15,
+    profile: 'strip',
+  }),
   breadSlice: { footprint: 140, createShape: createBreadSlice },
   flatbread: {
     footprint: 60,
@@ -236,6 +230,9 @@ export const PIECE_FORMS = {
   grilledCutlet: defineForm(100, createCutlet, { length: 140, width: 76, hasGrillMarks: true }),
   thigh: defineForm(72, createCutlet, { length: 84, width: 62, hasGrillMarks: false }),
   slab: defineForm(52, createCube, { length: 62, width: 34, gloss: 0.68, isSeared: true }),
+  meatball: defineForm(42, createShapedMince, { length: 42, width: 40 }),
+  sausage: defineForm(61, createShapedMince, { length: 112, width: 27 }),
+  patty: defineForm(76, createShapedMince, { length: 84, width: 72 }),
   drumstick: { footprint: 68, createShape: createDrumstick },
   fillet: { footprint: 108, createShape: createFillet },
   skinOnFillet: { footprint: 78, createShape: createSkinOnFillet },

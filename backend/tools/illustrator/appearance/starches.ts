@@ -11,6 +11,7 @@ export const STARCH_PIECES: AppearanceTable = {
   },
   plantain: { colors: [0xf8cc58, 0xe8a030, 0xc87820], form: 'slice' },
   'wholewheat penne': { colors: [0xe8c07c, 0xc08c44], form: 'shortPasta', bulk: 2.3 },
+  'wholewheat lasagne sheets': { colors: [0xe8c47c, 0xe0b468], form: 'pastaRibbon', bulk: 2.3 },
   'popcorn kernels': { colors: [0xfff8e4, 0xf6d890], form: 'curd', bulk: 9 },
 }
 
@@ -66,7 +67,7 @@ export const BREADS: AppearanceTable = {
 export const FLOURS: AppearanceTable = {
   'wholemeal flour': { colors: [0xe0bc80], pigment: 1.6 },
   'wholemeal breadcrumbs': { colors: [0xe0bc80], pigment: 1.6 },
-  'wholewheat lasagne sheets': { colors: [0xe8c47c], pigment: 1.6 },
+
   'rye flour': { colors: [0xb89064], pigment: 1.6 },
   'teff flour': { colors: [0xb89064], pigment: 1.6 },
   'buckwheat flour': { colors: [0xc4a47c], pigment: 1.6 },

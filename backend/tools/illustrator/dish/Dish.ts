@@ -35,6 +35,8 @@ export interface Dish {
   method: string
   /** Ingredients that keep their shape, in the order of the recipe. */
   pieces: Component[]
+  /** Raw vegetables that are served in their own dish beside a cooked one. */
+  sideSalad: Component[]
   /** Ingredients that form the batter, sauce, dough or dressing. */
   blended: Component[]
   /** The first ingredient listed, which is the shell of a stuffed dish. */

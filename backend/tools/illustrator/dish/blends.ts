@@ -3,7 +3,6 @@ import {
   type Color,
   deepenColor,
   getLuma,
-  saturateColor,
   type WeightedColor,
 } from '../math/color.js'
 import { sumBy } from '../math/scalar.js'
@@ -21,13 +20,16 @@ import {
 
 /** The colour of a blend without any pigment, such as water with salt. */
 const NEUTRAL_BASE = { color: 0xf0d090, weight: 2 }
-/** Averaging colours dulls them. */
-const SATURATION_FACTOR = 1.15
+
 /** How much of its colour a simmered piece gives to the liquid around it. */
-const INFUSION_RATIO = 0.08
-const MAX_COATING_AMOUNT = 0.42
+const INFUSION_RATIO = 0.05
+/** These break down as they simmer, and give most of their colour. */
+const DISSOLVING_PATTERN = /^tomato$|red lentils| dal$|split peas/
+const MAX_COATING_AMOUNT = 0.46
+/** Warms every coating; a thin red sauce would otherwise look pink on pale food. */
+const COOKING_FAT = 0xf0a828
 /** Pigment-weighted grams of sauce at which a coating reaches half of its maximum. */
-const HALF_COATING_WEIGHT = 90
+const HALF_COATING_WEIGHT = 60
 
 /** Ingredients that are drawn together as one mass. */
 export interface Blend {
@@ -45,21 +47,29 @@ export function createBlend(
   components: readonly Component[],
   simmeredPieces: readonly Component[] = [],
 ): Blend {
-  const infusions = divideComponents(
-    omitRoles(simmeredPieces, 'leaf', ...GARNISH_ROLES),
-    1 / INFUSION_RATIO,
-  )
+  const infusions = omitRoles(simmeredPieces, 'leaf', ...GARNISH_ROLES).map((piece) => ({
+    ...piece,
+    grams: piece.grams * (DISSOLVING_PATTERN.test(piece.name) ? 0.6 : INFUSION_RATIO),
+  }))
   const color = averageColors([NEUTRAL_BASE, ...[...components, ...infusions].map(weighColor)])
   return {
     components,
-    color: saturateColor(color, SATURATION_FACTOR),
+    color,
     grams: sumGrams(omitRoles(components, 'seasoning', 'citrus')),
   }
 }
 
-export function convertToCoating({ components, color }: Blend): Coating {
-  const weight = sumBy(components, (component) => weighColor(component).weight)
-  return { color, amount: (MAX_COATING_AMOUNT * weight) / (weight + HALF_COATING_WEIGHT) }
+export function convertToCoating({ components }: Blend): Coating {
+  // A thin film shows the spices in a marinade or batter, not its pale base.
+  const colors = components.map((component) => ({
+    color: component.blendColor,
+    weight: weighColor(component).weight * (getLuma(component.blendColor) > 0.75 ? 0.3 : 1),
+  }))
+  const weight = sumBy(colors, (color) => color.weight)
+  return {
+    color: averageColors([NEUTRAL_BASE, ...colors, { color: COOKING_FAT, weight: weight * 0.25 }]),
+    amount: (MAX_COATING_AMOUNT * weight) / (weight + HALF_COATING_WEIGHT),
+  }
 }
 
 export function createPalette(color: Color): Palette {

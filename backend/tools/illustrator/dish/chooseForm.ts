@@ -7,7 +7,6 @@ const CUBED_PATTERN = /cubes?\b|chunks?\b|pieces|dice|bite-size|strips|flake|shr
 const GRATEABLE_FORMS: readonly FormName[] = ['coin', 'cube', 'slice', 'wedge', 'cucumberSlice']
 const DICEABLE_FORMS: readonly FormName[] = [
   'strip',
-  'tomatoSlice',
   'cucumberSlice',
   'slice',
   'coin',
@@ -15,21 +14,40 @@ const DICEABLE_FORMS: readonly FormName[] = [
   'ribbon',
 ]
 
+const SIMMERED_LAYOUTS: readonly LayoutName[] = ['soup', 'stew', 'gratin', 'stuffed']
+
 interface RecipeText {
   title: string
   method: string
   layout: LayoutName
 }
 
-export function chooseEggForm({ title, method, layout }: RecipeText): FormName {
+function chooseEggForm({ title, method, layout }: RecipeText): FormName {
   if (layout === 'skillet_eggs') return /fried/.test(title) ? 'friedEgg' : 'bakedEgg'
   if (/scrambl|bhurji/.test(title)) return 'curd'
-  if (/poached|benedict|florentine/.test(title) && /poach|vinegar/.test(method)) return 'poachedEgg'
   if (/fried egg/.test(title)) return 'friedEgg'
   if (sharesSentence(method, 'egg', /scrambl|beat|whisk/)) return 'curd'
-  if (sharesSentence(method, 'egg', /poach|slide|slip/)) return 'poachedEgg'
+  if (/poached egg/.test(title) || sharesSentence(method, 'egg', /poach|slide|slip|vinegar/))
+    return 'poachedEgg'
   if (sharesSentence(method, 'egg', /peel|boil|lower|halve|quarter/)) return 'boiledEgg'
-  return /yolk/.test(method) ? 'friedEgg' : 'curd'
+  return /yolk|whites? (is|are|has|have)|fry the egg|crack/.test(method) ? 'friedEgg' : 'curd'
+}
+
+/** Mince that the recipe shapes, in a layout that does not shape it itself. */
+function chooseMinceForm({ title, method, layout }: RecipeText): FormName {
+  const isShapedByLayout = [
+    'patties',
+    'meatballs',
+    'skewers',
+    'bites',
+    'muffins',
+    'bars',
+    'stuffed',
+  ].includes(layout)
+  if (isShapedByLayout || !/\b(shape|roll|form|press|pat)\b[^.]*\b(into|balls)/.test(method))
+    return 'mince'
+  if (/sausage|chipolata|kebab|k[oö]ft/.test(title + method)) return 'sausage'
+  return /patt(y|ies)|burger|loaf/.test(title + method) ? 'patty' : 'meatball'
 }
 
 function chooseProteinForm(
@@ -58,6 +76,9 @@ export function chooseForms(
   const useOnly = (form: FormName) => ({ form, wholeForm: form })
 
   if (role === 'egg') return useOnly(chooseEggForm(text))
+  if (usualForm === 'mince') return useOnly(chooseMinceForm(text))
+  if (usualForm === 'ribbon' && isObjectOf(text.method, keyword, 'chop|dice|snip'))
+    return useOnly('fineDice')
   if (usualForm === 'shortPasta' && !/penne/.test(text.title) && /salad/.test(text.title))
     return useOnly('twistedPasta')
   if (role === 'protein') {
@@ -66,14 +87,23 @@ export function chooseForms(
     return isCut ? useOnly(form) : { form, wholeForm: appearance.wholeForm ?? form }
   }
   if (role === 'vegetable' || role === 'fruit' || role === 'starch') {
+    if (SIMMERED_LAYOUTS.includes(text.layout)) {
+      if (usualForm === 'halfRing') return useOnly('fineDice')
+      if (usualForm === 'strip' && !sharesSentence(text.method, keyword, /strips/))
+        return useOnly('dice')
+    }
     if (usualForm === 'floret' && text.title.includes(`${keyword} rice`)) return useOnly('crumb')
+    if (role === 'starch' && usualForm === 'cube' && isObjectOf(text.method, keyword, 'slice'))
+      return useOnly('slice')
     if (
+      role === 'vegetable' &&
       GRATEABLE_FORMS.includes(usualForm) &&
       isObjectOf(text.method, keyword, 'grate|shred|julienne')
     )
       return useOnly('shred')
     if (isObjectOf(text.method, keyword, 'dice|finely chop')) {
       if (usualForm === 'halfRing') return useOnly('fineDice')
+      if (usualForm === 'tomatoSlice') return useOnly('softChunk')
       if (DICEABLE_FORMS.includes(usualForm)) return useOnly('dice')
     }
     if (usualForm === 'halfRing' && isObjectOf(text.method, keyword, 'chop'))

@@ -1,9 +1,10 @@
 import type { MeasuredIngredient, RecipeFile } from '../../../src/content/recipeFile.js'
 import type { Role } from '../appearance/Appearance.js'
 import { findAppearance } from '../appearance/findAppearance.js'
+import type { FormName } from '../appearance/pieceForms.js'
 import { deepenColor } from '../math/color.js'
 import { chooseForms } from './chooseForm.js'
-import { type Component, type Dish, type LayoutName, omitComponents } from './Dish.js'
+import { type Component, type Dish, type LayoutName, omitComponents, selectRoles } from './Dish.js'
 import { getKeyword, sharesSentence } from './recipeText.js'
 
 /** Square scene units covered by a gram of food as served. */
@@ -12,9 +13,22 @@ const RAW_LEAF_BULK = 5
 const COOKED_LEAF_BULK = 1.1
 
 const SHAPELESS_ROLES: readonly Role[] = ['liquid', 'flour', 'seasoning']
+const SHAPED_MINCE_FORMS: readonly FormName[] = ['meatball', 'sausage', 'patty']
 const HEAT_PATTERN =
-  /\b(fry|fried|roast|simmer|bake|grill|wilt|boil|steam|cook|char|griddle|sear|melt|soften)/
+  /\b(fry|fried|roast|simmer|bake|grill|wilt|boil|steam|cook|char|griddle|sear|melt|soften|blanch|medium heat|high heat)/
+const LEAF_HEAT_PATTERN = new RegExp(`${HEAT_PATTERN.source}|minute|seconds|the pan`)
 const BROWNING_PATTERN = /\b(roast|grill|char\b|charred|griddle|golden|browned)/
+const SIDE_SALAD_PATTERN = /(with|and) .*(salad|slaw|raita|cacik|kachumber|tzatziki)/
+const SIDE_SALAD_LAYOUTS: readonly LayoutName[] = [
+  'gratin',
+  'flatbread',
+  'pilaf',
+  'stuffed',
+  'stew',
+  'traybake',
+  'pasta',
+  'omelette',
+]
 const CROUTON_PATTERN = /crouton|cubes|\btear|\btorn|shards/
 
 const COOKED_LAYOUTS: readonly LayoutName[] = [
@@ -59,7 +73,8 @@ function createComponent(
   const keyword = getKeyword(name)
   const isCooked =
     !appearance.isRaw &&
-    (COOKED_LAYOUTS.includes(text.layout) || sharesSentence(text.method, keyword, HEAT_PATTERN))
+    (COOKED_LAYOUTS.includes(text.layout) ||
+      sharesSentence(text.method, keyword, role === 'leaf' ? LEAF_HEAT_PATTERN : HEAT_PATTERN))
   const isRoasted =
     text.layout === 'traybake' || sharesSentence(text.method, keyword, BROWNING_PATTERN)
   const forms = chooseForms(appearance, keyword, isCooked, text)
@@ -88,10 +103,12 @@ function isBlended(
   method: string,
 ): boolean {
   if (SHAPELESS_ROLES.includes(component.role)) return true
+  if (SHAPED_MINCE_FORMS.includes(component.form)) return false
   if (component.role === 'egg' && component.form === 'curd') {
     if (BATTER_LAYOUTS.includes(layout)) return true
     // Scrambled egg is beaten, but it is served as curds.
     if (layout === 'scramble' || /scrambl|curds/.test(method)) return false
+    if (/dough|batter|loaf tin|knead|breadcrumbs|soak the bread|dip the/.test(method)) return true
   }
   return blended.includes(component.name)
 }
@@ -111,6 +128,20 @@ function convertPiece(component: Component, layout: LayoutName, method: string):
   return component
 }
 
+function selectSideSalad(
+  pieces: readonly Component[],
+  layout: LayoutName,
+  title: string,
+  method: string,
+): Component[] {
+  const isNamed = SIDE_SALAD_PATTERN.test(title) && SIDE_SALAD_LAYOUTS.includes(layout)
+  if (!isNamed && layout !== 'gratin') return []
+  return selectRoles(pieces, 'vegetable', 'leaf').filter(
+    ({ name, isCooked }) =>
+      !isCooked || (isNamed && sharesSentence(method, getKeyword(name), /salad|slaw/)),
+  )
+}
+
 /** Interprets a recipe as what one serving looks like. */
 export function describeDish(recipe: RecipeFile, illustration: Illustration): Dish {
   const title = recipe.title.toLowerCase()
@@ -122,14 +153,17 @@ export function describeDish(recipe: RecipeFile, illustration: Illustration): Di
   const [firstComponent] = components
   if (!firstComponent) throw new Error(`recipe "${recipe.id}" has no ingredients`)
   const blended = components.filter((component) => isBlended(component, illustration, method))
+  const pieces = omitComponents(components, blended).map((component) =>
+    convertPiece(component, layout, method),
+  )
+  const sideSalad = selectSideSalad(pieces, layout, title, method)
   return {
     title,
     method,
     blended,
     firstComponent,
-    pieces: omitComponents(components, blended).map((component) =>
-      convertPiece(component, layout, method),
-    ),
+    sideSalad,
+    pieces: omitComponents(pieces, sideSalad),
     isSweet: !/onion|garlic|black pepper|chilli|cumin|soy sauce|tomato|chives|olive oil/.test(
       components.map(({ name }) => name).join(),
     ),

@@ -50,7 +50,7 @@ export function drawDipLayout(stage: Stage, dish: Dish): Setting {
     const sides = dippers.map((dipper) =>
       createSingleSide({
         ...cutDipper(dipper),
-        area: Math.max(dipper.area, STARCH_ROLES.includes(dipper.role) ? 0 : 20000),
+        area: Math.max(dipper.area, STARCH_ROLES.includes(dipper.role) ? 0 : 34000),
       }),
     )
     const halves =

@@ -5,7 +5,7 @@ import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createFlatbread } from '../shapes/breads.js'
-import { drawLoad, findBreadBase } from './breadBase.js'
+import { drawLoad, findBreadBase } from './parts/breadBase.js'
 
 /** The radius of a flatbread of REFERENCE_GRAMS; its area follows its weight. */
 const REFERENCE_RADIUS = 225
@@ -19,9 +19,8 @@ export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
     240,
   )
   const setting = drawPlateOrBoard(stage)
-  const outline = setting.isWide
-    ? createEllipse(radius * 1.22, radius * 0.88)
-    : createEllipse(radius)
+  const aspect = stage.canvas.random.pickItem([1, 1, 1.1])
+  const outline = createEllipse(radius * aspect, radius / aspect)
   const canvas = stage.canvas.rotateRandomly(0.25)
   canvas.place(createFlatbread(base.palette, outline, 12, canvas.random), {
     depicts: base.components,

@@ -20,15 +20,15 @@ import {
   type Stage,
 } from '../scene/serveware.js'
 import { createBake } from '../shapes/bakes.js'
-import { drawSimmeredPieces } from './simmered.js'
+import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
 const COVERED_DISH_PATTERN =
-  /pie\b|crumble|lasagne|moussaka|cobbler|crisp\b|pastitsio|parmentier|bobotie|enchilada/
+  /pie\b|topping|crust\b|crumble|lasagne|moussaka|cobbler|crisp\b|pastitsio|parmentier|bobotie|enchilada/
 const MELTING_CHEESE_PATTERN = /Cheddar|Gruyère|mozzarella|Parmesan|pecorino/
 const MIN_CRUST_GRAMS = 15
 
 function isCrustIngredient({ role, name }: Component, isBlended: boolean): boolean {
-  if (MELTING_CHEESE_PATTERN.test(name)) return true
+  if (MELTING_CHEESE_PATTERN.test(name) || name.includes('lasagne')) return true
   const crustRoles: Role[] = [
     'flour',
     'starch',
@@ -54,7 +54,7 @@ export function drawGratinLayout(stage: Stage, dish: Dish): Setting {
     ...crumbs,
   ]
   const crust = createBatter(crustParts)
-  const filling = omitComponents(selectFilling(dish.pieces), crumbs)
+  const filling = omitComponents(selectFilling(dish.pieces), crustParts)
   const sauceParts = omitComponents(dish.blended, crustParts)
   const hasOwnSauce = dish.isSweet || createBlend(sauceParts).grams > 30
   const sauce = hasOwnSauce ? createBlend(sauceParts, filling) : createBlend(dish.blended, filling)

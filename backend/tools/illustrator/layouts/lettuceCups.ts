@@ -6,7 +6,7 @@ import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createLeaf } from '../shapes/leaves.js'
 import type { Palette } from '../shapes/palette.js'
-import { type BreadBase, drawLoad } from './breadBase.js'
+import { type BreadBase, drawLoad } from './parts/breadBase.js'
 
 const DEFAULT_CUP: Palette = { color: 0x64ac30, accent: 0xc8e474, skin: 0x64ac30 }
 const CUP_COUNT = 3

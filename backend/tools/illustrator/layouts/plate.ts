@@ -18,7 +18,14 @@ import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { createBatch, drawFan, drawPiece } from '../scene/scatter.js'
 import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
-import { createBlendSides, drawSidesBehind, groupSides, useWholeForm } from '../scene/sides.js'
+import {
+  createBlendSides,
+  drawBakedSlices,
+  drawSidesBehind,
+  groupSides,
+  isDough,
+  useWholeForm,
+} from '../scene/sides.js'
 import { createLiquid } from '../shapes/liquids.js'
 
 const MIN_WHOLE_FOOTPRINT = 46
@@ -36,7 +43,7 @@ function findCentrepiece(pieces: readonly Component[]): Component | undefined {
 }
 
 /** Draws a fillet, carved meat, eggs or a heap of pieces along the x axis. */
-export function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): void {
+function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): void {
   const whole = useWholeForm(component)
   const { footprint, fan } = getPieceForm(whole.form)
   if (fan) return drawFan(canvas, whole, 300, { sauce, scale: 1.08 })
@@ -70,39 +77,52 @@ export function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Bl
   }
 }
 
+/** Decides what the blended ingredients of a plated dish are. */
+function classifyBody(dish: Dish, body: Blend): 'pool' | 'coating' | 'centrepiece' | 'side' {
+  const hasProtein = selectRoles(dish.pieces, 'protein', 'egg').some(({ grams }) => grams > 40)
+  const hasBlendedProtein = sumGrams(selectRoles(body.components, 'protein')) > 40
+  if (!hasProtein && (isDough(body) || hasBlendedProtein)) return 'centrepiece'
+  const liquidGrams = sumGrams(selectRoles(body.components, 'liquid'))
+  const isPuree =
+    sumGrams(selectRoles(body.components, 'vegetable', 'pulse', 'starch', 'fruit')) > 30
+  if (
+    body.grams < 12 ||
+    (!isPuree && /marina|coat|dredge|crumbs/.test(dish.method) && liquidGrams < 70)
+  )
+    return 'coating'
+  const isThick = sumGrams(selectRoles(body.components, 'flour', 'starch')) >= 20
+  return liquidGrams > Math.max(POOLED_SAUCE_GRAMS, body.grams * 0.6) && !isThick ? 'pool' : 'side'
+}
+
 export function drawPlateLayout(stage: Stage, dish: Dish): Setting {
-  const centrepiece = findCentrepiece(dish.pieces)
-  const spices = selectRoles(dish.blended, 'seasoning')
   const body = createBlend(dish.blended)
-  const isPooled =
-    sumGrams(selectRoles(dish.blended, 'liquid')) >
-      Math.max(POOLED_SAUCE_GRAMS, body.grams * 0.6) &&
-    selectRoles(dish.blended, 'flour', 'starch').every(({ grams }) => grams < 20)
-  const isMarinade =
-    !isPooled && (body.grams < 12 || /marina|coat/.test(dish.method)) && body.grams < 60
+  const bodyUse = classifyBody(dish, body)
+  const centrepiece = bodyUse === 'centrepiece' ? undefined : findCentrepiece(dish.pieces)
+  const spices = selectRoles(dish.blended, 'seasoning')
   const sides = [
     ...groupSides(omitComponents(omitRoles(dish.pieces, ...GARNISH_ROLES), [centrepiece])),
-    ...(isPooled || isMarinade
-      ? []
-      : createBlendSides(createBlend(omitComponents(dish.blended, spices)))),
+    ...(bodyUse === 'side'
+      ? createBlendSides(createBlend(omitComponents(dish.blended, spices)))
+      : []),
     ...createBlendSides(createBlend(selectRoles(dish.pieces, 'cream'))),
   ]
 
   drawPlate(stage)
   const canvas = drawSidesBehind(stage, sides)
-  if (isPooled) {
+  if (bodyUse === 'pool') {
     const pool = createLiquid(
-      { outline: createEllipse(185, 112), color: body.color, consistency: 'sauce', heapHeight: 3 },
+      { outline: createEllipse(175, 108), color: body.color, consistency: 'sauce', heapHeight: 3 },
       canvas.random,
     )
-    canvas.place(pool, { y: 22, depicts: body.components })
+    canvas.place(pool, { y: 16, depicts: body.components })
   }
+  if (bodyUse === 'centrepiece') drawBakedSlices(canvas.moveTo({ y: 10 }), body.components, 3, 1.15)
   if (centrepiece)
-    drawCentrepiece(canvas, centrepiece, isPooled || isMarinade ? body : createBlend(spices))
-  drawCitrus(canvas.moveTo({ x: -70, y: sides.length > 0 ? 128 : 150, angle: 0.35 }), dish)
+    drawCentrepiece(canvas, centrepiece, bodyUse === 'side' ? createBlend(spices) : body)
+  drawCitrus(canvas.moveTo({ x: -70, y: sides.length > 0 ? 122 : 150, angle: 0.35 }), dish)
   drawGarnish(
     canvas.moveTo({ y: -35 }),
-    { ...dish, pieces: stage.canvas.selectUndrawn(dish.pieces) },
+    { ...dish, pieces: canvas.selectUndrawn(dish.pieces) },
     createEllipse(175, 120),
   )
   return { utensil: 'fork' }

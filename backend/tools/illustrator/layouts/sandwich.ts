@@ -1,7 +1,8 @@
-import type { Dish } from '../dish/Dish.js'
+import { type Dish, omitComponents } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
 import { getDome, getLength } from '../math/scalar.js'
 import type { Canvas } from '../scene/Canvas.js'
+import { drawPiece } from '../scene/scatter.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import {
   BREAD_SLICE_OUTLINE,
@@ -9,7 +10,7 @@ import {
   createBunTop,
   createFlatbread,
 } from '../shapes/breads.js'
-import { type BreadBase, drawLoad, findBreadBase } from './breadBase.js'
+import { type BreadBase, drawLoad, findBreadBase } from './parts/breadBase.js'
 
 const POCKET_RADIUS = 150
 
@@ -53,14 +54,22 @@ export function drawSandwichLayout(stage: Stage, dish: Dish): Setting {
     ? createFlatbread(base.palette, outline, 16, canvas.random)
     : createBreadSlice(base.palette, canvas.random)
   bottom.place(bread, { depicts: base.components })
-  drawLoad(bottom, base, createEllipse(outline.extentX - 2, outline.extentY - 2), 1, 0.8)
+  const patties = base.topping.pieces.filter(({ form }) => form === 'patty')
+  const topping = { ...base.topping, pieces: omitComponents(base.topping.pieces, patties) }
+  const margin = patties.length > 0 ? 16 : -2
+  drawLoad(
+    bottom,
+    { ...base, topping },
+    createEllipse(outline.extentX + margin, outline.extentY + margin),
+    1,
+    0.8,
+  )
+  for (const patty of patties) drawPiece(bottom, patty, { scale: 1.2, tilt: 0 })
   if (isBun)
-    canvas.place(createBunTop(base.palette, canvas.random), {
-      x: 105,
-      y: -85,
-      scale: 1.2,
-      tilt: 0.1,
-    })
+    canvas.place(
+      /arepa|muffin/.test(dish.title) ? bread : createBunTop(base.palette, canvas.random),
+      { x: 108, y: -88, scale: 1.2, tilt: 0.1 },
+    )
   else if (hasTop)
     canvas.place(createBreadSlice(base.palette, canvas.random), {
       x: 12,

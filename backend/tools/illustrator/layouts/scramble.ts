@@ -11,7 +11,7 @@ import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPlate, drawSkillet, type Setting, type Stage } from '../scene/serveware.js'
 import { drawSidesBehind, groupSides } from '../scene/sides.js'
-import { drawTossedHeap } from './tossed.js'
+import { drawTossedHeap } from './parts/tossedHeap.js'
 
 /** Scrambled egg or tofu, or a hash. Bread and salad vegetables go beside it. */
 export function drawScrambleLayout(stage: Stage, dish: Dish): Setting {

@@ -9,10 +9,10 @@ import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
 import { createBlendSides, drawSidesBehind, groupSides } from '../scene/sides.js'
 import { createBake } from '../shapes/bakes.js'
 import { createStick } from '../shapes/tableware.js'
-import { splitMixture } from './shaped.js'
+import { splitMixture } from './parts/shapedMixture.js'
 
-const SKEWER_SPACING = 74
-const PIECE_SPACING = 50
+const SKEWER_SPACING = 80
+const PIECE_SPACING = 53
 const PIECES_PER_SKEWER = 7
 const THREADED_FORMS: readonly FormName[] = [
   'chunk',
@@ -63,7 +63,7 @@ export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
   const others = omitComponents(threaded, proteins)
 
   drawPlate(stage)
-  const plateCanvas = drawSidesBehind(stage, sides, 66)
+  const plateCanvas = drawSidesBehind(stage, sides, 52)
   for (const row of [-1, 0, 1]) {
     const canvas = plateCanvas.moveTo({ x: row * 8, y: row * SKEWER_SPACING, angle: row * 0.04 })
     canvas.place(createStick(245, 4), { x: 22 })
@@ -92,7 +92,7 @@ export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
         x,
         angle: Math.PI / 2 + canvas.random.getJitter(0.3),
         sauce: marinade,
-        scale: component.form === 'prawn' ? 0.85 : 1.05,
+        scale: component.form === 'prawn' ? 0.95 : 1.22,
         tilt: 0.1,
       })
     }

@@ -1,5 +1,12 @@
 import { createBlend } from '../dish/blends.js'
-import { type Dish, omitComponents, omitRoles, selectFilling, selectRoles } from '../dish/Dish.js'
+import {
+  type Dish,
+  divideComponents,
+  omitComponents,
+  omitRoles,
+  selectFilling,
+  selectRoles,
+} from '../dish/Dish.js'
 import { createEllipse, getPolarPoint } from '../math/regions.js'
 import { clamp, sumBy, TAU } from '../math/scalar.js'
 import { drawGarnish, drawToppings } from '../scene/garnish.js'
@@ -13,14 +20,18 @@ import {
   type Setting,
   type Stage,
 } from '../scene/serveware.js'
-import { drawSimmeredPieces } from './simmered.js'
+import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
 const MIN_SAUCE_GRAMS = 40
+const SERVINGS_PER_PAN = 2
 const EGG_RING_RADIUS = 122
 
 export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
   const eggs = selectRoles([...dish.pieces, ...dish.blended], 'egg')
-  const filling = omitComponents(selectFilling(dish.pieces), eggs)
+  const filling = divideComponents(
+    omitComponents(selectFilling(dish.pieces), eggs),
+    1 / SERVINGS_PER_PAN,
+  )
   const sauce = createBlend(omitComponents(dish.blended, eggs), filling)
   const outline = createEllipse(FOOD_RADIUS)
 
@@ -33,8 +44,11 @@ export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
   if (hasSauce) drawSimmeredPieces(canvas, filling, sauce, outline, 0.7)
   else drawMixture(canvas, filling, outline, { sauce, coverage: 2.1 })
 
-  // The pan holds two servings.
-  const eggCount = clamp(Math.round(sumBy(eggs, ({ unitCount }) => unitCount) * 2), 2, 4)
+  const eggCount = clamp(
+    Math.round(sumBy(eggs, ({ unitCount }) => unitCount) * SERVINGS_PER_PAN),
+    2,
+    4,
+  )
   const spots = Array.from({ length: eggCount }, (_, index) => ({
     ...getPolarPoint(
       (index * TAU) / eggCount + canvas.random.getJitter(0.15),

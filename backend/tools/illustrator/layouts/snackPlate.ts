@@ -7,21 +7,20 @@ import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.j
 import { createBlendSides, createSingleSide, drawSides, FULL_RING } from '../scene/sides.js'
 
 const MIN_HEAP_GRAMS = 8
+const MIN_CENTERED_SIDE_COUNT = 5
 /** A snack is small, so its heaps are enlarged to fill the plate. Starch keeps its size. */
 const MIN_TOTAL_AREA = 130000
 
 export function drawSnackPlateLayout(stage: Stage, dish: Dish): Setting {
   const heaps = omitRoles(dish.pieces, 'herb', 'citrus', 'cream').filter(
-    ({ grams, form }) => grams >= MIN_HEAP_GRAMS && form !== 'smallRing',
+    ({ grams, form }) => grams >= MIN_HEAP_GRAMS && form !== 'smallRing' && form !== 'fineDice',
   )
   const factor = Math.max(1, MIN_TOTAL_AREA / sumArea(heaps))
   const sauce = createBlend([...dish.blended, ...selectRoles(dish.pieces, 'cream')])
   const sauceSides = createBlendSides(sauce)
   const coating = sauceSides.length > 0 ? undefined : sauce
   const enlarged = heaps.map((heap) =>
-    STARCH_ROLES.includes(heap.role)
-      ? heap
-      : { ...heap, area: heap.area * factor, form: heap.form },
+    STARCH_ROLES.includes(heap.role) ? heap : { ...heap, area: heap.area * factor },
   )
 
   const setting = drawPlateOrBoard(stage)
@@ -34,12 +33,18 @@ export function drawSnackPlateLayout(stage: Stage, dish: Dish): Setting {
     })
   } else {
     const sides = [...enlarged.map((heap) => createSingleSide(heap, coating)), ...sauceSides]
-    drawSides({ ...stage, canvas: canvas.moveTo({ scale: 1.12 }) }, sides, {
-      ...FULL_RING,
-      radiusX: sides.length > 3 ? 124 : 104,
-      radiusY: sides.length > 3 ? 124 : 104,
-      halfWidth: 96,
-    })
+    const centerSide =
+      sides.length >= MIN_CENTERED_SIDE_COUNT
+        ? sides.toSorted((first, second) => first.area - second.area)[0]
+        : undefined
+    const radius = centerSide ? 140 : 56 + sides.length * 15
+    const ringStage = { ...stage, canvas: canvas.moveTo({ scale: sides.length > 2 ? 1.15 : 1.3 }) }
+    drawSides(
+      ringStage,
+      sides.filter((side) => side !== centerSide),
+      { ...FULL_RING, radiusX: radius, radiusY: radius, halfWidth: centerSide ? 80 : 100 },
+    )
+    centerSide?.draw(ringStage, createEllipse(70))
   }
   drawGarnish(
     canvas,

@@ -5,7 +5,7 @@ import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawBowl, drawSkillet, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
 import { drawGrainHeap } from '../scene/starch.js'
-import { chooseUtensil, drawTossedHeap } from './tossed.js'
+import { chooseUtensil, drawTossedHeap } from './parts/tossedHeap.js'
 
 /** In the pan, or on a plate beside its rice. */
 export function drawStirFryLayout(stage: Stage, dish: Dish): Setting {

@@ -43,6 +43,7 @@ const PEPPER_SHELL: ShellForm = {
     { x: 32, y: 114 },
   ],
 }
+const OVAL_SHELL: ShellForm = { ...PEPPER_SHELL, outline: createEllipse(160, 112), lobeDepth: 0 }
 const ROUND_SHELL: ShellForm = {
   outline: createEllipse(112),
   lobeDepth: 0,
@@ -65,7 +66,8 @@ const SHELL_SKINS: Readonly<Record<string, Color>> = {
 function chooseShellForm(name: string): ShellForm {
   if (/aubergine|courgette|potato|squash|plantain|cucumber|celery|chicken|fillet/.test(name))
     return LONG_SHELL
-  if (/pepper|avocado|pear/.test(name)) return PEPPER_SHELL
+  if (/avocado|pear/.test(name)) return OVAL_SHELL
+  if (/pepper/.test(name)) return PEPPER_SHELL
   if (/egg|date|jalapeño|apricot|chestnut|cherry|fig|prune/.test(name)) return SMALL_SHELL
   return ROUND_SHELL
 }
@@ -88,7 +90,10 @@ export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
   const cavity = createEllipse(outline.extentX - 22, outline.extentY - 22)
 
   drawPlate(stage)
-  const plateCanvas = stage.canvas.moveTo({ angle: stage.canvas.random.pickItem([-0.6, 0.5, 1.1]) })
+  const plateCanvas = stage.canvas.moveTo({
+    angle: stage.canvas.random.pickItem([-0.6, 0.5, 1.1]),
+    scale: 1.06,
+  })
   drawMixture(
     plateCanvas,
     divideComponents(salad, 1 / positions.length),

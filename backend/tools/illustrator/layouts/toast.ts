@@ -4,7 +4,7 @@ import { clamp, TAU } from '../math/scalar.js'
 import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { BREAD_SLICE_OUTLINE, createBreadSlice, createCracker } from '../shapes/breads.js'
-import { drawLoad, findBreadBase } from './breadBase.js'
+import { drawLoad, findBreadBase } from './parts/breadBase.js'
 
 const ROW_POSITIONS: Readonly<Record<number, readonly Point[]>> = {
   1: [{ x: 0, y: 0 }],

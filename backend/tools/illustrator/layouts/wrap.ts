@@ -2,11 +2,10 @@ import type { Dish } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
 import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
-import { createShell } from '../shapes/bakes.js'
-import { createRoll, ROLL_LENGTH, ROLL_RADIUS } from '../shapes/breads.js'
-import { drawLoad, findBreadBase } from './breadBase.js'
+import { createFlatbread, createRoll, ROLL_LENGTH, ROLL_RADIUS } from '../shapes/breads.js'
+import { drawLoad, findBreadBase } from './parts/breadBase.js'
 
-const CUT_FACE = createEllipse(66, ROLL_RADIUS + 1)
+const CUT_FACE = createEllipse(58, ROLL_RADIUS - 1)
 const CUT_FACE_X = ROLL_LENGTH - 50
 
 /** Two halves of a wrap, cut on the slant so that the filling shows from above. */
@@ -28,16 +27,8 @@ export function drawWrapLayout(stage: Stage, dish: Dish): Setting {
       depicts: base.components,
     })
     const faceCanvas = canvas.moveTo({ x: CUT_FACE_X - 6 })
-    faceCanvas.place(
-      createShell(
-        { ...base.palette, color: base.palette.accent, skin: base.palette.color },
-        CUT_FACE,
-        0,
-        canvas.random,
-      ),
-      { elevation: 40 },
-    )
-    drawLoad(faceCanvas, base, createEllipse(CUT_FACE.extentX - 5, CUT_FACE.extentY - 8), 2, 0.52)
+    faceCanvas.place(createFlatbread(base.palette, CUT_FACE, 8, canvas.random), { elevation: 74 })
+    drawLoad(faceCanvas, base, createEllipse(CUT_FACE.extentX - 4, CUT_FACE.extentY - 8), 2, 0.56)
   }
   drawCitrus(plateCanvas.moveTo({ x: -205, y: 60, angle: 1.4 }), dish)
   return setting

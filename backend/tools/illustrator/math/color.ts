@@ -11,6 +11,8 @@ export interface WeightedColor {
 type Channels = [red: number, green: number, blue: number]
 
 export const WHITE = 0xffffff
+/** Keeps a channel near zero from dominating a geometric mean. */
+const CHANNEL_OFFSET = 10
 
 function splitChannels(color: Color): Channels {
   return [color >> 16, (color >> 8) & 255, color & 255]
@@ -20,10 +22,16 @@ function joinChannels(channels: number[]): Color {
   return channels.reduce((color, channel) => (color << 8) | Math.round(clamp(channel, 0, 255)), 0)
 }
 
+/** A geometric mean, which mixes like pigments: red and white give orange, not pink. */
 export function averageColors(colors: WeightedColor[]): Color {
   const totalWeight = sumBy(colors, ({ weight }) => weight)
-  const averageChannel = (index: 0 | 1 | 2) =>
-    sumBy(colors, ({ color, weight }) => splitChannels(color)[index] * weight) / totalWeight
+  const averageChannel = (index: 0 | 1 | 2) => {
+    const logSum = sumBy(
+      colors,
+      ({ color, weight }) => Math.log(splitChannels(color)[index] + CHANNEL_OFFSET) * weight,
+    )
+    return Math.exp(logSum / totalWeight) - CHANNEL_OFFSET
+  }
   return joinChannels([averageChannel(0), averageChannel(1), averageChannel(2)])
 }
 
@@ -37,12 +45,6 @@ export function mixColors(from: Color, to: Color, amount: number): Color {
 /** Raises each channel to `exponent`: above 1 is darker and richer, below 1 is paler. */
 export function deepenColor(color: Color, exponent: number): Color {
   return joinChannels(splitChannels(color).map((channel) => 255 * (channel / 255) ** exponent))
-}
-
-export function saturateColor(color: Color, factor: number): Color {
-  const channels = splitChannels(color)
-  const mean = sumBy(channels, (channel) => channel) / channels.length
-  return joinChannels(channels.map((channel) => mean + (channel - mean) * factor))
 }
 
 /** Perceived brightness from 0 to 1. */

@@ -113,7 +113,7 @@ export function lightField(field: HeightField): Uint8Array {
     const translucency = readChannel(field.translucencies, index)
 
     const direct = 0.914 * Math.max(0, facing + 0.14) * visibility * (0.55 + 0.45 * openness)
-    const ambient = (0.42 - 0.07 * translucency) * openness * (0.72 + 0.28 * normalZ)
+    const ambient = (0.42 - 0.095 * translucency) * openness * (0.72 + 0.28 * normalZ)
     const falloff = 1.07 - 0.07 * ((index % FIELD_WIDTH) / FIELD_WIDTH + index / SAMPLE_COUNT)
     const light = (direct + ambient) * (0.94 + 0.12 * translucency) * falloff
     // Lost light returns multiplied by the albedo, so shadows on food are saturated, not grey.

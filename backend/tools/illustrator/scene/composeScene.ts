@@ -2,22 +2,29 @@ import type { RecipeFile } from '../../../src/content/recipeFile.js'
 import type { FormName } from '../appearance/pieceForms.js'
 import { createBlend } from '../dish/blends.js'
 import { describeDish } from '../dish/describeDish.js'
-import { type Dish, omitComponents, omitRoles, selectRoles } from '../dish/Dish.js'
+import {
+  type Component,
+  type Dish,
+  omitComponents,
+  omitRoles,
+  selectRoles,
+  STARCH_ROLES,
+} from '../dish/Dish.js'
 import { LAYOUTS } from '../layouts/index.js'
 import { Random } from '../math/Random.js'
-import { createEllipse, type Outline } from '../math/regions.js'
+import { createEllipse } from '../math/regions.js'
 import { clamp } from '../math/scalar.js'
 import type { Placement } from '../render/Placement.js'
 import { createNapkin, createTable, createUtensil } from '../shapes/tableware.js'
 import { Canvas } from './Canvas.js'
-import { drawCitrus, drawDollop } from './garnish.js'
+import { drawCitrus } from './garnish.js'
 import { getPieceArea, scatterBatches } from './scatter.js'
-import { drawBowl, drawPlate, type Stage } from './serveware.js'
+import { drawBowl, drawPlate, drawRamekin, type Stage } from './serveware.js'
 import { createMixedSide, createSingleSide, type Side } from './sides.js'
 import { THEMES } from './themes.js'
 
-/** Blended ingredients below this weight need not be shown. */
-const MIN_SIDE_SAUCE_GRAMS = 10
+/** A lighter ingredient does not get a dish of its own. */
+const MIN_SIDE_DISH_GRAMS = 9
 const SIDE_DISH_RADIUS = 132
 const PROP_BOWL_RADIUS = 84
 const PROP_FORMS: readonly FormName[] = [
@@ -39,16 +46,18 @@ const PROP_FORMS: readonly FormName[] = [
 
 /** What the layout did not draw is served in dishes beside it, so nothing is dropped. */
 function listSideDishes(dishCanvas: Canvas, dish: Dish): Side[] {
-  const pieces = omitRoles(dishCanvas.selectUndrawn(dish.pieces), 'citrus')
-  const breads = selectRoles(pieces, 'bread')
+  const pieces = omitRoles(
+    dishCanvas.selectUndrawn([...dish.pieces, ...dish.sideSalad]),
+    'citrus',
+  ).filter(({ grams }) => grams >= MIN_SIDE_DISH_GRAMS)
+  const starches = selectRoles(pieces, ...STARCH_ROLES)
   const creams = selectRoles(pieces, 'cream')
-  const others = omitComponents(pieces, [...breads, ...creams])
+  const others = omitComponents(pieces, [...starches, ...creams])
   const sauce = createBlend([...creams, ...dishCanvas.selectUndrawn(dish.blended)])
-  const hasSauce = creams.length > 0 || sauce.grams >= MIN_SIDE_SAUCE_GRAMS
-  const drawSauce = ({ canvas }: Stage, outline: Outline) =>
-    drawDollop(canvas, { ...sauce, grams: Infinity }, outline.extentY * 0.8)
+  const hasSauce = creams.length > 0 || sauce.grams >= MIN_SIDE_DISH_GRAMS
+  const drawSauce = (stage: Stage) => drawRamekin(stage, sauce, SIDE_DISH_RADIUS * 0.8)
   return [
-    ...breads.map((bread) => createSingleSide(bread)),
+    ...starches.map((starch) => createSingleSide(starch)),
     ...(others.length > 0 ? [createMixedSide(others)] : []),
     ...(hasSauce ? [{ area: 0, layer: 0, draw: drawSauce }] : []),
   ]
@@ -72,7 +81,7 @@ function drawTable({ canvas, theme }: Stage, direction: number): void {
 }
 
 /** A small bowl of one of the dish's ingredients in one corner, and loose garnish in the other. */
-function drawProps(stage: Stage, dish: Dish, direction: number): void {
+function drawProps(stage: Stage, dish: Dish, direction: number, undrawnCitrus?: Component): void {
   const { random } = stage.canvas
   const bowlY = random.pickItem([-232, -232, 232])
   const candidates = [...dish.pieces, ...dish.blended]
@@ -93,7 +102,7 @@ function drawProps(stage: Stage, dish: Dish, direction: number): void {
     )
   }
   const corner = stage.canvas.moveTo({ x: -direction * 305, y: -bowlY * 0.95 })
-  const loose = selectRoles(candidates, 'citrus')[0] ?? selectRoles(candidates, 'herb')[0] ?? prop
+  const loose = undrawnCitrus ?? selectRoles(candidates, 'herb')[0] ?? prop
   if (loose)
     scatterBatches(
       corner,
@@ -141,7 +150,7 @@ export function composeScene(recipe: RecipeFile): Placement[] {
       .moveTo({ angle: random.getJitter(0.12), scale: random.getNumber(1, 1.08) })
       .append(dishCanvas)
   } else {
-    const zoom = random.pickItem([1.02, 1.08, 1.14])
+    const zoom = random.pickItem([1.06, 1.12, 1.18])
     const camera = scene.moveTo({
       x: -direction * (zoom - 1) * 170,
       y: (zoom - 1) * 50,
@@ -153,7 +162,11 @@ export function composeScene(recipe: RecipeFile): Placement[] {
         y: 62,
         angle: direction * 0.06,
       })
-    drawProps({ canvas: camera, theme }, dish, direction)
+    const [citrus] = selectRoles(
+      dishCanvas.selectUndrawn([...dish.pieces, ...dish.blended]),
+      'citrus',
+    )
+    drawProps({ canvas: camera, theme }, dish, direction, citrus)
     camera.append(dishCanvas)
   }
   const undrawnCitrus = selectRoles(

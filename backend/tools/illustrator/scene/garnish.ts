@@ -24,7 +24,7 @@ export function drawHerbs(
 ): void {
   const herbs = selectRoles(components, 'herb')
   for (const herb of herbs) {
-    const abundance = clamp(herb.grams / 5, 0.7, 2.2) / Math.sqrt(herbs.length)
+    const abundance = clamp(herb.grams / 4, 1, 2.4) / Math.sqrt(herbs.length)
     const count = Math.max(1, Math.round((region.area / AREA_PER_HERB_SPRIG) * abundance))
     const chopped: Component = { ...herb, form: 'speck' }
     scatterBatches(

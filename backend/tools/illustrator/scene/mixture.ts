@@ -1,7 +1,10 @@
 import { getPieceForm } from '../appearance/pieceForms.js'
+import { convertToCoating } from '../dish/blends.js'
 import { type Component, omitComponents, selectRoles, sumArea } from '../dish/Dish.js'
+import { deepenColor, mixColors } from '../math/color.js'
 import { createEllipse, getPolarPoint, type Outline } from '../math/regions.js'
 import { clamp, GOLDEN_ANGLE } from '../math/scalar.js'
+import { createMound } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
 import {
   type Batch,
@@ -14,12 +17,14 @@ import {
 import { drawStarchHeap, SPREAD_FACTOR } from './starch.js'
 
 /** A mixture may be drawn with up to this many times its pieces in order to fill its outline. */
-const MAX_FILL_FACTOR = 3
+const MAX_FILL_FACTOR = 5
+const MAX_PROTEIN_FILL_FACTOR = 3
 const DEFAULT_COVERAGE = 1.9
 /** Pieces on top of grain or noodles cover only this much, which leaves the starch visible. */
-const COVERAGE_OVER_STARCH = 0.62
-const MAX_PROTEIN_COVERAGE = 0.55
-const SHORT_PASTA_SPREAD_FACTOR = 2.2
+const COVERAGE_OVER_STARCH = 0.48
+const MAX_PROTEIN_COVERAGE = 0.45
+const MIN_HEAPED_COVERAGE = 1.7
+const SHORT_PASTA_SPREAD_FACTOR = 2.8
 
 export interface MixtureStyle extends PieceStyle {
   /** How many times the pieces cover the outline. */
@@ -54,6 +59,28 @@ function drawLeafBed(
   })
 }
 
+/** Stands for the lower layers of a heap, so that the vessel does not show through it. */
+function drawUnderlay(
+  canvas: Canvas,
+  components: readonly Component[],
+  outline: Outline,
+  { sauce }: PieceStyle,
+): void {
+  const largest = components.toSorted((first, second) => second.area - first.area)[0]
+  if (
+    !largest ||
+    largest.role === 'egg' ||
+    sumArea(components) * MAX_FILL_FACTOR < outline.area * 1.3
+  )
+    return
+  const coating = sauce && convertToCoating(sauce)
+  const color = coating
+    ? mixColors(largest.blendColor, coating.color, coating.amount)
+    : largest.blendColor
+  const underlay = createEllipse(outline.extentX * 0.84, outline.extentY * 0.84)
+  canvas.place(createMound(deepenColor(color, 1.5), underlay, outline.extentY * 0.13))
+}
+
 /** Scales all counts by one factor, which keeps the ratios. Starch is never scaled up. */
 export function fitBatches(
   components: readonly Component[],
@@ -62,8 +89,10 @@ export function fitBatches(
 ): Batch[] {
   const factor = Math.min(MAX_FILL_FACTOR, targetArea / sumArea(components))
   return components.map((component) => {
+    if (component.role === 'protein')
+      return createBatch(component, Math.min(factor, MAX_PROTEIN_FILL_FACTOR), scale)
     if (component.role !== 'starch') return createBatch(component, factor, scale)
-    const isPasta = component.form === 'shortPasta' || component.form === 'twistedPasta'
+    const isPasta = ['shortPasta', 'twistedPasta', 'pastaRibbon'].includes(component.form)
     return createBatch(
       component,
       isPasta ? SHORT_PASTA_SPREAD_FACTOR : Math.min(factor, 1.3),
@@ -75,7 +104,7 @@ export function fitBatches(
 /** The disc, at most `maxRadius`, that the components can fill. */
 export function fitDisc(components: readonly Component[], maxRadius: number): Outline {
   return createEllipse(
-    clamp(Math.sqrt((sumArea(components) * 1.9) / Math.PI), maxRadius * 0.68, maxRadius),
+    clamp(Math.sqrt((sumArea(components) * 2.4) / Math.PI), maxRadius * 0.8, maxRadius),
   )
 }
 
@@ -95,6 +124,8 @@ export function drawMixture(
   const heapArea = Math.min(sumArea(heaps) * SPREAD_FACTOR, outline.area * 0.92)
   const heapRatio = heapArea / outline.area
 
+  if (coverage >= MIN_HEAPED_COVERAGE && heaps.length === 0)
+    drawUnderlay(canvas, components, outline, style)
   drawLeafBed(canvas, fitBatches(leaves, outline.area * coverage * 0.7, scale), outline, style)
   if (heapRatio > 0.25)
     scatterBatches(
@@ -114,13 +145,13 @@ export function drawMixture(
   }
 
   const bedCoverage =
-    heapRatio > 0.25 ? COVERAGE_OVER_STARCH : leaves.length > 0 ? coverage * 0.62 : coverage
+    heapRatio > 0.25 ? COVERAGE_OVER_STARCH : leaves.length > 0 ? coverage * 0.46 : coverage
   const topOutline =
     leaves.length > 0 ? createEllipse(outline.extentX * 0.88, outline.extentY * 0.88) : outline
   const targetArea = topOutline.area * Math.min(coverage, bedCoverage)
   const proteinShare = sumArea(proteins) / (sumArea([...proteins, ...others]) || 1)
   const proteinCap =
-    proteinShare > 0.6 || proteins.some(({ form }) => form === 'curd')
+    (proteinShare > 0.75 && leaves.length === 0) || proteins.some(({ form }) => form === 'curd')
       ? coverage
       : MAX_PROTEIN_COVERAGE
   const proteinArea = Math.min(

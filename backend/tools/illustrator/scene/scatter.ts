@@ -8,7 +8,8 @@ import { applyFinish, type Coating } from '../shapes/finishes.js'
 import type { Canvas, PlaceOptions } from './Canvas.js'
 
 const PIECE_TILT = 0.24
-const BROWNING_AMOUNT = 0.6
+const ROASTED_BROWNING = 0.8
+const COOKED_BROWNING = 0.25
 /** Smaller pieces are placed at random, since gaps between them do not show. */
 const MIN_SPACED_FOOTPRINT = 10
 const CANDIDATE_COUNT = 10
@@ -56,6 +57,11 @@ function getCoating({ role, isCooked }: Component, sauce: Blend): Coating {
   return { color, amount: amount * (isGreen ? 0.3 : role === 'vegetable' ? 0.6 : 1) }
 }
 
+function getBrowning({ role, isCooked, isBrowned }: Component): number {
+  if (isBrowned) return ROASTED_BROWNING
+  return isCooked && role === 'vegetable' ? COOKED_BROWNING : 0
+}
+
 export function drawPiece(
   canvas: Canvas,
   component: Component,
@@ -66,7 +72,7 @@ export function drawPiece(
   const shape = getPieceForm(component.form).createShape(component.palette, random)
   const finish = {
     coating: sauce && getCoating(component, sauce),
-    browning: component.isBrowned ? BROWNING_AMOUNT : 0,
+    browning: getBrowning(component),
   }
   canvas.place(applyFinish(shape, finish, random), {
     angle: random.getNumber(0, TAU),

@@ -1,6 +1,7 @@
 import type { Blend } from '../dish/blends.js'
 import type { Dish } from '../dish/Dish.js'
 import { createBox, createEllipse, getPolarPoint, type Outline } from '../math/regions.js'
+import { getLength } from '../math/scalar.js'
 import { type Consistency, createLiquid } from '../shapes/liquids.js'
 import type { Utensil } from '../shapes/tableware.js'
 import { createBoard, createHandle, createVessel, type Glaze } from '../shapes/vessels.js'
@@ -105,12 +106,32 @@ export function drawBoard({ canvas }: Stage): void {
   })
 }
 
-/** A plate, or less often a board, for food that is eaten by hand. */
+/** A plate, or less often a round board with a handle, for food that is eaten by hand. */
 export function drawPlateOrBoard(stage: Stage): Setting {
-  const isBoard = stage.canvas.random.getBoolean(0.3)
-  if (isBoard) drawBoard(stage)
+  const { canvas } = stage
+  if (canvas.random.getBoolean(0.68)) {
+    drawPlate(stage)
+    return { utensil: 'fork' }
+  }
+  const color = canvas.random.pickItem(WOOD_COLORS)
+  const disc = createEllipse(PLATE_RADIUS)
+  const handle = createBox(420, 40, 40)
+  const getInset = (x: number, y: number) =>
+    Math.max(disc.getInset(x, y), Math.min(x, handle.getInset(x, y), getLength(x - 384, y) - 13))
+  const angle = canvas.random.pickItem([-0.35, 0.3, Math.PI + 0.3, Math.PI - 0.3])
+  canvas.place(createBoard({ ...disc, extentX: handle.extentX, getInset }, color, canvas.random), {
+    angle,
+    elevation: 8,
+  })
+  return {}
+}
+
+/** A rectangular board or a plate, for a batch of small items. */
+export function drawTrayOrPlate(stage: Stage): Setting {
+  const isWide = stage.canvas.random.getBoolean(0.4)
+  if (isWide) drawBoard(stage)
   else drawPlate(stage)
-  return isBoard ? { isWide: true } : { utensil: 'fork' }
+  return { isWide }
 }
 
 /** A small bowl of sauce, standing on a plate or board. */

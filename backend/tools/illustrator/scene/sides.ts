@@ -1,5 +1,5 @@
 import { getPieceForm } from '../appearance/pieceForms.js'
-import type { Blend } from '../dish/blends.js'
+import { type Blend, createBatter } from '../dish/blends.js'
 import {
   type Component,
   omitComponents,
@@ -9,8 +9,9 @@ import {
   sumArea,
   sumGrams,
 } from '../dish/Dish.js'
-import { createEllipse, createEllipseOfArea, type Outline } from '../math/regions.js'
+import { createBox, createEllipse, createEllipseOfArea, type Outline } from '../math/regions.js'
 import { clamp, smoothStep, sumBy, TAU } from '../math/scalar.js'
+import { createBake } from '../shapes/bakes.js'
 import { createLiquid } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
 import { drawMixture } from './mixture.js'
@@ -21,6 +22,7 @@ import { drawBreadPieces, drawStarchHeap } from './starch.js'
 /** Lighter vegetables are mixed together instead of getting a heap of their own. */
 const MIN_SEPARATE_GRAMS = 55
 const MIN_MASH_GRAMS = 60
+const MIN_DOUGH_GRAMS = 20
 const MIN_RAMEKIN_GRAMS = 12
 
 /** One heap on a plate. It is drawn around the origin, with its long axis along x. */
@@ -64,7 +66,7 @@ function drawSingleSide(
   } else if (footprint > 70 && role === 'protein') {
     drawPiece(canvas, component, { angle: 0, scale: 0.9, sauce })
   } else {
-    drawMixture(canvas, [component], outline, { sauce, coverage: 1.6 })
+    drawMixture(canvas, [component], outline, { sauce, coverage: footprint < 16 ? 1.9 : 1.6 })
   }
 }
 
@@ -87,16 +89,9 @@ export function createMixedSide(components: readonly Component[], sauce?: Blend)
   }
 }
 
-/** A mash if the blend is substantial, and otherwise a sauce in a ramekin. */
-export function createBlendSides(blend: Blend): Side[] {
-  if (blend.grams < MIN_RAMEKIN_GRAMS) return []
-  const solidGrams = sumGrams(omitRoles(blend.components, 'cream', 'liquid', 'seasoning', 'citrus'))
-  const isMash =
-    solidGrams >= MIN_MASH_GRAMS ||
-    selectRoles(blend.components, 'flour').some(({ grams }) => grams > 20)
-  if (!isMash) return [{ area: 14000, layer: 4, draw: (stage) => drawRamekin(stage, blend, 70) }]
-  const area = clamp(blend.grams * 220, 18000, 48000)
-  const drawMash = ({ canvas }: Stage) => {
+function createMashSide(blend: Blend): Side {
+  const area = clamp(blend.grams * 220, 22000, 48000)
+  const draw = ({ canvas }: Stage) => {
     const outline = createEllipseOfArea(area, 1.4)
     const shape = createLiquid(
       { outline, color: blend.color, consistency: 'mash', heapHeight: 24 },
@@ -104,14 +99,70 @@ export function createBlendSides(blend: Blend): Side[] {
     )
     canvas.place(shape, { depicts: blend.components })
   }
-  return [{ area, layer: 0, draw: drawMash }]
+  return { area, layer: 0, draw }
+}
+
+/** Overlapping slices of something baked or set, such as a loaf, pastry or rolled omelette. */
+export function drawBakedSlices(
+  canvas: Canvas,
+  components: readonly Component[],
+  count: number,
+  scale: number,
+): void {
+  const batter = createBatter(components)
+  for (let index = 0; index < count; index++) {
+    const options = {
+      ...batter,
+      outline: createBox(58, 84, 34),
+      thickness: 20,
+      bevel: 12,
+      roughness: 0.5,
+      browning: 0.8,
+    }
+    const position = index - (count - 1) / 2
+    canvas.place(createBake({ ...options, heatSource: 'oven' }, canvas.random), {
+      x: position * 82 * scale,
+      angle: position * 0.12,
+      scale,
+      depicts: components,
+    })
+  }
+}
+
+/** Whether a blend is a dough or batter, and so is cooked into a solid. */
+export function isDough({ components, grams }: Blend): boolean {
+  const binders = selectRoles(components, 'flour', 'egg').filter(({ name }) => name !== 'polenta')
+  return sumGrams(binders) >= Math.max(MIN_DOUGH_GRAMS, grams * 0.12)
+}
+
+/** Baked slices or a mash if the blend is substantial, and otherwise a sauce in a ramekin. */
+export function createBlendSides(blend: Blend): Side[] {
+  if (blend.grams < MIN_RAMEKIN_GRAMS) return []
+  if (isDough(blend))
+    return [
+      {
+        area: 24000,
+        layer: 2,
+        draw: ({ canvas }) => drawBakedSlices(canvas, blend.components, 2, 0.9),
+      },
+    ]
+  const solids = omitRoles(blend.components, 'cream', 'liquid', 'seasoning', 'citrus')
+  const isMash =
+    sumGrams(solids) >= MIN_MASH_GRAMS ||
+    solids.some(({ name, grams }) => name === 'polenta' && grams > MIN_DOUGH_GRAMS)
+  return [
+    isMash
+      ? createMashSide(blend)
+      : { area: 14000, layer: 4, draw: (stage) => drawRamekin(stage, blend, 70) },
+  ]
 }
 
 /** Gives starch, protein and long vegetables their own heaps, and mixes the rest. */
 export function groupSides(components: readonly Component[], sauce?: Blend): Side[] {
   const separate = components.filter(
     (component) =>
-      ['protein', 'egg', ...STARCH_ROLES].includes(component.role) ||
+      ['egg', ...STARCH_ROLES].includes(component.role) ||
+      (component.role === 'protein' && component.grams >= MIN_SEPARATE_GRAMS / 2) ||
       (component.grams >= MIN_SEPARATE_GRAMS &&
         getPieceForm(component.wholeForm).fan &&
         component.isInTitle),
@@ -150,8 +201,8 @@ export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): voi
   )) {
     const meanRadius = (ring.radiusX + ring.radiusY) / 2
     const maxLength = Math.min(meanRadius * 1.35, (span * meanRadius) / 2 + 22)
-    const extentY = clamp(Math.sqrt(side.area / 2.4), 52, ring.halfWidth)
-    const extentX = clamp((side.area * 1.5) / Math.PI / extentY, 52, Math.max(52, maxLength))
+    const extentY = clamp(Math.sqrt(side.area / 2), 58, ring.halfWidth)
+    const extentX = clamp((side.area * 2.1) / Math.PI / extentY, 52, Math.max(52, maxLength))
     // A long heap is straight, so it moves inwards to keep its ends inside the ring.
     const pull = 1 - 0.2 * smoothStep(110, 200, extentX)
     const position = {
@@ -165,9 +216,9 @@ export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): voi
 
 /** The far half of a plate whose centrepiece lies towards +y. */
 export const FAR_SIDE_RING: Ring = {
-  radiusX: 150,
+  radiusX: 152,
   radiusY: 138,
-  halfWidth: 100,
+  halfWidth: 110,
   fromAngle: -Math.PI - 0.25,
   toAngle: 0.25,
 }
@@ -189,5 +240,7 @@ export function drawSidesBehind(
     angle: stage.canvas.random.pickItem([-0.9, -0.45, 0.4, 0.85]),
   })
   drawSides({ ...stage, canvas }, sides, FAR_SIDE_RING)
-  return sides.length > 0 ? canvas.moveTo({ y: centrepieceOffset }) : canvas.moveTo({ scale: 1.15 })
+  return sides.length > 0
+    ? canvas.moveTo({ y: centrepieceOffset, scale: 1.06 })
+    : canvas.moveTo({ scale: 1.15 })
 }

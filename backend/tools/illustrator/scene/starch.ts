@@ -10,7 +10,7 @@ import type { Canvas } from './Canvas.js'
 import { drawFan, drawPiece, getPieceArea, type PieceStyle, scatterBatches } from './scatter.js'
 
 /** Starch mixed through a dish lies in a thinner layer than a heap, and covers this much more. */
-export const SPREAD_FACTOR = 2.5
+export const SPREAD_FACTOR = 2.9
 const GRAIN_LAYER_COUNT = 1.9
 const GRAIN_MOUND_HEIGHT = 26
 const STRANDS_PER_BUNDLE = 4
@@ -90,7 +90,7 @@ export function drawStarchHeap(
   else drawGrainHeap(canvas, component, area, aspect, style)
 }
 
-const SIDE_BREAD_SCALE = 0.62
+const SIDE_BREAD_SCALE = 0.72
 const MAX_SIDE_BREAD_COUNT = 4
 
 /** Bread beside a dish, in as many pieces as a serving has. */

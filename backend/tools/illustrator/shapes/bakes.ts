@@ -1,8 +1,8 @@
 import { type Color, deepenColor, getLuma, mixColors } from '../math/color.js'
 import { sampleFractal, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import type { Outline } from '../math/regions.js'
-import { getBevel, getLength, smoothStep } from '../math/scalar.js'
+import { createBox, type Outline } from '../math/regions.js'
+import { getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BROWN_CRUST, CHAR, GOLDEN_CRUST, type Palette } from './palette.js'
 
@@ -56,7 +56,7 @@ export function createBake(options: BakeOptions, random: Random): Shape {
         heatSource === 'griddle'
           ? smoothStep(3, 24, inset + patch * 9) *
             (0.72 + patch * 0.35 + grain * (0.15 + roughness * 0.45))
-          : 0.3 + patch * 0.75 + grain * 0.35 + smoothStep(22, 0, inset) * 0.45
+          : 0.4 + patch * 0.8 + grain * 0.35 + smoothStep(22, 0, inset) * 0.45
       material.setSurface(color, gloss)
       material.mixColor(shadeColor, 0.15 - grain * (0.2 + roughness * 0.6))
       let fleckOffset = offset
@@ -116,6 +116,48 @@ export function createShell(
       material.mixColor(accent, flesh * (0.4 + noise))
       material.mixColor(CHAR, smoothStep(0.2, 0.8, noise) * smoothStep(26, 10, inset) * 0.55)
       return 4 + 38 * getBevel(inset, 16) - smoothStep(24, 44, inset) * 12 + noise * 2
+    },
+  }
+}
+
+/** A meatball, sausage or patty. */
+export function createShapedMince(
+  { color, length, width }: Palette & { length: number; width: number },
+  random: Random,
+): Shape {
+  const bevel = Math.min(width, 36)
+  const outline = createBox(length, width, width)
+  return createBake(
+    {
+      outline,
+      color,
+      thickness: bevel * 0.85,
+      bevel,
+      roughness: 0.55,
+      browning: 1,
+      gloss: 0.7,
+      heatSource: 'griddle',
+    },
+    random,
+  )
+}
+
+/** A patch of melted cheese that runs over what lies beneath it. */
+export function createMelt({ color }: Palette, random: Random): Shape {
+  const offset = random.getNoiseOffset()
+  return {
+    extentX: 62,
+    extentY: 48,
+    behavior: 'decal',
+    sample(x, y, material) {
+      const distance = getLength(x / 40, y / 28) + sampleFractal(x * 0.04 + offset, y * 0.04) * 0.6
+      if (distance > 1) return OUTSIDE
+      const blister = sampleFractal(x * 0.07, y * 0.07 + offset)
+      material.setSurface(color, 0.7)
+      material.mixColor(GOLDEN_CRUST, smoothStep(0, 0.6, blister) * 0.75)
+      material.mixColor(BROWN_CRUST, smoothStep(0.45, 0.8, blister) * 0.7)
+      material.alpha = smoothStep(1, 0.8, distance)
+      return 4 * getDome(distance) + blister + 1
     },
   }
 }

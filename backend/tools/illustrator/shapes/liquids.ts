@@ -20,10 +20,10 @@ interface Texture {
 
 const TEXTURES: Readonly<Record<Consistency, Texture>> = {
   broth: { swirl: 0, lumpiness: 0.25, gloss: 0.9, pooling: 0.7 },
-  sauce: { swirl: 0, lumpiness: 1.5, gloss: 0.8, pooling: 0.85 },
+  sauce: { swirl: 0, lumpiness: 2, gloss: 0.8, pooling: 0.85 },
   smooth: { swirl: 2.4, lumpiness: 0.45, gloss: 0.7, pooling: 0.35 },
   whipped: { swirl: 4.5, lumpiness: 0.45, gloss: 0.6, pooling: 0 },
-  oats: { swirl: 1.5, lumpiness: 1.2, gloss: 0.65, pooling: 0 },
+  oats: { swirl: 2, lumpiness: 1.7, gloss: 0.65, pooling: 0 },
   seeded: { swirl: 1.5, lumpiness: 0.8, gloss: 0.75, pooling: 0 },
   mash: { swirl: 2, lumpiness: 2.4, gloss: 0.45, pooling: 0 },
 }
@@ -85,18 +85,14 @@ export function createLiquid(options: LiquidOptions, random: Random): Shape {
         const droplet = smoothStep(
           0.3,
           0.22,
-          sampleCells(x * 0.06 + offset, y * 0.06) - noise * 0.3 + 0.08,
+          sampleCells(x * 0.045 + offset, y * 0.045) - noise * 0.45 + 0.17,
         )
-        material.mixColor(OLIVE_OIL, droplet * 0.45)
+        material.mixColor(OLIVE_OIL, droplet * 0.4)
         height += droplet * 0.8
       }
       if (consistency === 'oats') {
-        const flake =
-          smoothStep(0.62, 0.2, sampleCells(x * 0.055 + noise + grain * 0.2 + offset, y * 0.075)) *
-          (1 - meniscus)
-        material.mixColor(poolColor, (1 - flake) * 0.28 * (1 - meniscus))
-        material.mixColor(paleColor, flake * 0.5 + meniscus * 0.8)
-        height += flake * (3.2 + noise * 2) + 16 * (1 - distance * distance)
+        material.mixColor(paleColor, smoothStep(0.78, 0.96, distance + noise * 0.18) * 0.85)
+        height += 18 * (1 - distance * distance)
       }
       if (consistency === 'seeded') {
         const cell = sampleCells(x * 0.1 + offset, y * 0.1)
@@ -190,7 +186,7 @@ export function createMound(color: Color, outline: Outline, thickness: number): 
       const noise = sampleNoise(x * 0.04, y * 0.04)
       const depth = (outline.getInset(x, y) - 9 + noise * 4) / radius
       if (depth < 0) return OUTSIDE
-      material.setSurface(color, 0)
+      material.setSurface(color, 0.3)
       return depth * (2 - depth) * (thickness + noise * 7)
     },
   }

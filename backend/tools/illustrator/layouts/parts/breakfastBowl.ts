@@ -1,24 +1,33 @@
-import { getPieceForm } from '../appearance/pieceForms.js'
-import { createBlend } from '../dish/blends.js'
-import { type Component, type Dish, omitComponents, omitRoles, selectRoles } from '../dish/Dish.js'
-import { createEllipse, createSector, getPolarPoint } from '../math/regions.js'
-import { clamp, sumBy } from '../math/scalar.js'
-import type { Canvas } from '../scene/Canvas.js'
-import { drawGarnish, drawSpiceDust } from '../scene/garnish.js'
-import { fitBatches } from '../scene/mixture.js'
-import { drawFan, scatterBatches } from '../scene/scatter.js'
+import { getPieceForm } from '../../appearance/pieceForms.js'
+import { type Blend, createBlend, createPalette } from '../../dish/blends.js'
+import {
+  type Component,
+  type Dish,
+  findHeaviest,
+  omitComponents,
+  omitRoles,
+  selectRoles,
+} from '../../dish/Dish.js'
+import { deepenColor } from '../../math/color.js'
+import { createEllipse, createSector, getPolarPoint } from '../../math/regions.js'
+import { clamp, sumBy } from '../../math/scalar.js'
+import type { Canvas } from '../../scene/Canvas.js'
+import { drawGarnish, drawSpiceDust } from '../../scene/garnish.js'
+import { fitBatches } from '../../scene/mixture.js'
+import { createBatch, drawFan, scatterBatches } from '../../scene/scatter.js'
 import {
   drawBowl,
   drawLiquidFill,
   FOOD_RADIUS,
   type Setting,
   type Stage,
-} from '../scene/serveware.js'
-import { useWholeForm } from '../scene/sides.js'
-import type { Consistency } from '../shapes/liquids.js'
+} from '../../scene/serveware.js'
+import { useWholeForm } from '../../scene/sides.js'
+import type { Consistency } from '../../shapes/liquids.js'
 
 const MIN_SECTION_AREA = 2600
 const SECTION_ARC = 4.3
+const LUMP_AREA = 95000
 
 /** Arranges each larger topping in its own sector and sprinkles the rest. */
 export function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
@@ -65,7 +74,23 @@ export function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): vo
   )
 }
 
-function drawBreakfastBowl(
+/** Oats, grains or curds, half sunk into the body and in its colour. */
+function drawLumps(canvas: Canvas, body: Blend): void {
+  const grain = findHeaviest(selectRoles(body.components, 'grain', 'pulse'))
+  const source = grain ?? findHeaviest(body.components)
+  if (!source) return
+  const palette = { ...createPalette(body.color), color: deepenColor(body.color, 0.75) }
+  const lump: Component = {
+    ...source,
+    form: grain?.form ?? 'crumb',
+    palette,
+    area: LUMP_AREA,
+    isBrowned: false,
+  }
+  scatterBatches(canvas, [createBatch(lump)], createEllipse(FOOD_RADIUS - 28), { sinkRatio: 0.25 })
+}
+
+export function drawBreakfastBowl(
   stage: Stage,
   dish: Dish,
   bodyParts: readonly Component[],
@@ -74,29 +99,11 @@ function drawBreakfastBowl(
   const body = createBlend([...dish.blended, ...bodyParts])
   drawBowl(stage)
   const canvas = drawLiquidFill(stage.canvas, body, consistency).rotateRandomly()
+  if (consistency === 'oats') drawLumps(canvas, body)
   drawBowlToppings(
     canvas,
     { ...dish, pieces: omitComponents(dish.pieces, bodyParts) },
     FOOD_RADIUS - 8,
   )
   return { utensil: 'spoon' }
-}
-
-export function drawPorridgeLayout(stage: Stage, dish: Dish): Setting {
-  return drawBreakfastBowl(stage, dish, selectRoles(dish.pieces, 'grain'), 'oats')
-}
-
-export function drawYogurtBowlLayout(stage: Stage, dish: Dish): Setting {
-  const hasBlended = (pattern: RegExp) => dish.blended.some(({ name }) => pattern.test(name))
-  const consistency = hasBlended(/oats|cottage/)
-    ? 'oats'
-    : hasBlended(/chia/)
-      ? 'seeded'
-      : 'whipped'
-  return drawBreakfastBowl(
-    stage,
-    dish,
-    dish.pieces.filter(({ role, grams }) => role === 'cream' && grams > 40),
-    consistency,
-  )
 }

@@ -1,5 +1,5 @@
-import type { FormName } from '../appearance/pieceForms.js'
-import { type Blend, createBlend, createPalette } from '../dish/blends.js'
+import type { FormName } from '../../appearance/pieceForms.js'
+import { type Blend, createBlend, createPalette } from '../../dish/blends.js'
 import {
   type Component,
   type Dish,
@@ -10,14 +10,14 @@ import {
   selectFilling,
   selectRoles,
   sumGrams,
-} from '../dish/Dish.js'
-import type { Outline } from '../math/regions.js'
-import { clamp } from '../math/scalar.js'
-import type { Canvas } from '../scene/Canvas.js'
-import { drawGarnish } from '../scene/garnish.js'
-import { drawMixture } from '../scene/mixture.js'
-import { createLiquid } from '../shapes/liquids.js'
-import type { Palette } from '../shapes/palette.js'
+} from '../../dish/Dish.js'
+import type { Outline } from '../../math/regions.js'
+import { clamp } from '../../math/scalar.js'
+import type { Canvas } from '../../scene/Canvas.js'
+import { drawGarnish } from '../../scene/garnish.js'
+import { drawMixture } from '../../scene/mixture.js'
+import { createLiquid } from '../../shapes/liquids.js'
+import type { Palette } from '../../shapes/palette.js'
 
 const MIN_SPREAD_GRAMS = 8
 
