@@ -15,6 +15,7 @@ export function createRequestLogging(logger: Logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
+    serializers: { req: () => undefined },
     customSuccessObject: (request, response, { responseTime }) =>
       describeRequest(request, response, responseTime),
     customErrorObject: (request, response, _error, { responseTime }) =>
