@@ -1,0 +1,4 @@
+export * from './classifyGlucose'
+export * from './glucoseInput'
+export * from './glucoseUnit'
+export * from './reading'

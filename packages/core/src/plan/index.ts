@@ -1,0 +1,5 @@
+export * from './editPlan'
+export * from './fillWeek'
+export * from './planEntry'
+export * from './seededRandom'
+export * from './slots'

@@ -1,0 +1,5 @@
+export * from './dislikes'
+export * from './profileConflicts'
+export * from './quantities'
+export * from './recipe'
+export * from './recipeSearch'

@@ -1,0 +1,2 @@
+export * from './planIngredients'
+export * from './shoppingItem'
