@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import { useState, type PropsWithChildren, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useTheme } from '../providers/ThemeProvider'
+import { SIZES, SPACING } from '../theme'
+
+interface Props extends PropsWithChildren {
+  header?: ReactNode
+  /** The main actions. They stay at the bottom, above the keyboard. */
+  footer?: ReactNode
+  floatingButton?: ReactNode
+  /** False when the child scrolls by itself, as a virtualised list does. */
+  isScrollable?: boolean
+  /** Lets the content start under the status bar, with no gutter. */
+  isEdgeToEdge?: boolean
+  /** A change scrolls the content to its top. */
+  scrollResetKey?: string | number
+}
+
+export function Screen({
+  header,
+  footer,
+  floatingButton,
+  isScrollable = true,
+  isEdgeToEdge,
+  scrollResetKey,
+  children,
+}: Props) {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  const bottomPadding = floatingButton
+    ? SIZES.floatingClearance
+    : SIZES.tabBarOverlap + SPACING.lg + (footer ? 0 : insets.bottom)
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: isEdgeToEdge ? 0 : insets.top },
+      ]}
+    >
+      <LinearGradient colors={[colors.backgroundTint, colors.background]} style={styles.wash} />
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          key={scrollResetKey}
+          bottomOffset={footerHeight + SPACING.xl}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.content,
+            !isEdgeToEdge && styles.gutter,
+            { paddingBottom: bottomPadding },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {floatingButton}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.md },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
+  content: { flexGrow: 1, gap: SPACING.md },
+  gutter: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SIZES.gutter, paddingTop: SPACING.md },
+})

@@ -1,0 +1,24 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>
+}
+
+/** A Pressable with a role and a pressed state. */
+export function Touchable({ style, ...pressableProps }: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } })

@@ -1,0 +1,48 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  save: 'Save',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  openSettings: 'Settings',
+  increase: 'Increase: {{label}}',
+  decrease: 'Decrease: {{label}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  date: 'Date',
+  from: 'From',
+  to: 'To',
+  grams: '{{value, number}} g',
+  worksOfflineOnceDownloaded:
+    'Once they have downloaded, they stay on your phone and work offline.',
+  medicalNotice:
+    'Steadyfork is not a medical device. Please take medical questions to a healthcare professional.',
+  glucoseUnits: {
+    mgdl: 'mg/dL',
+    mmol: 'mmol/L',
+  },
+  hba1cUnits: {
+    percent: '%',
+    mmol_mol: 'mmol/mol',
+  },
+  tabs: {
+    Home: 'Home',
+    Recipes: 'Recipes',
+    Plan: 'Plan',
+    Diary: 'Diary',
+    Learn: 'Learn',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'Your changes have not been saved yet.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+}

@@ -1,0 +1,23 @@
+export const errors = {
+  no_connection: 'Needs connection. Check your internet and try again.',
+  code_wrong: 'That code isn’t right. Check the email and try again.',
+  code_expired: 'That code has expired. Ask for a new one below.',
+  code_locked: 'Too many tries with that code. Ask for a new one below.',
+  mail_unavailable: 'We couldn’t send the email just now. Please try again shortly.',
+  unauthorized: 'Please sign in again.',
+  rate_limited_one: 'Please wait a minute and try again.',
+  rate_limited_other: 'Please wait {{count}} minutes and try again.',
+  server: 'Our service isn’t answering properly. Please try again shortly.',
+  local: 'That couldn’t be saved. Check your phone has free space and try again.',
+  system: 'Your phone couldn’t open that. Please try again.',
+  readTitle: 'This didn’t load',
+  readMessage: 'Nothing has been lost. Please try again.',
+  storageTitle: 'We couldn’t open your data',
+  storageMessage:
+    'Nothing has been changed or deleted. Check that your phone has free space and that Steadyfork is up to date, then try again.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Everything you saved is still on your phone.',
+  outOfRange: 'Enter a value in the range {{min}}–{{max}}',
+  oneDecimal: 'Use one decimal at most',
+  email: 'Enter an email address like name@example.com',
+}

@@ -1,0 +1,48 @@
+export const common = {
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  continue: 'Continuer',
+  delete: 'Supprimer',
+  done: 'OK',
+  save: 'Enregistrer',
+  undo: 'Annuler',
+  tryAgain: 'Réessayer',
+  loading: 'Chargement',
+  clearSearch: 'Effacer la recherche',
+  openSettings: 'Réglages',
+  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  tomorrow: 'Demain',
+  date: 'Date',
+  from: 'Du',
+  to: 'Au',
+  grams: '{{value, number}} g',
+  worksOfflineOnceDownloaded:
+    'Après le téléchargement, tout reste sur votre téléphone et fonctionne hors ligne.',
+  medicalNotice:
+    'Steadyfork n’est pas un dispositif médical. Pour toute question médicale, adressez-vous à un professionnel de santé.',
+  glucoseUnits: {
+    mgdl: 'mg/dL',
+    mmol: 'mmol/L',
+  },
+  hba1cUnits: {
+    percent: '%',
+    mmol_mol: 'mmol/mol',
+  },
+  tabs: {
+    Home: 'Accueil',
+    Recipes: 'Recettes',
+    Plan: 'Menus',
+    Diary: 'Carnet',
+    Learn: 'Conseils',
+  },
+  discard: {
+    title: 'Quitter sans enregistrer ?',
+    message: 'Vos modifications ne sont pas encore enregistrées.',
+    confirm: 'Abandonner les modifications',
+    cancel: 'Continuer la saisie',
+  },
+}

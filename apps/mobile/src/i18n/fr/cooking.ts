@@ -1,0 +1,7 @@
+export const cooking = {
+  cook: 'Cuisiner',
+  step: 'Étape {{step}} sur {{total}}',
+  previous: 'Précédente',
+  next: 'Étape suivante',
+  finish: 'Terminer',
+}

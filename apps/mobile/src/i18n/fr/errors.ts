@@ -1,0 +1,23 @@
+export const errors = {
+  no_connection: 'Connexion nécessaire. Vérifiez votre accès à Internet et réessayez.',
+  code_wrong: 'Ce code n’est pas le bon. Vérifiez l’e-mail et réessayez.',
+  code_expired: 'Ce code a expiré. Demandez-en un nouveau ci-dessous.',
+  code_locked: 'Trop d’essais avec ce code. Demandez-en un nouveau ci-dessous.',
+  mail_unavailable: 'L’e-mail n’a pas pu partir. Réessayez dans un instant.',
+  unauthorized: 'Veuillez vous reconnecter.',
+  rate_limited_one: 'Patientez une minute, puis réessayez.',
+  rate_limited_other: 'Patientez {{count}} minutes, puis réessayez.',
+  server: 'Notre service ne répond pas correctement. Réessayez dans un instant.',
+  local: 'L’enregistrement a échoué. Vérifiez l’espace libre du téléphone et réessayez.',
+  system: 'Votre téléphone n’a pas pu l’ouvrir. Veuillez réessayer.',
+  readTitle: 'Le chargement a échoué',
+  readMessage: 'Rien n’a été perdu. Veuillez réessayer.',
+  storageTitle: 'Impossible d’ouvrir vos données',
+  storageMessage:
+    'Rien n’a été modifié ni supprimé. Vérifiez l’espace libre du téléphone et que Steadyfork est à jour, puis réessayez.',
+  crashTitle: 'Un problème est survenu',
+  crashMessage: 'Tout ce que vous avez enregistré est toujours sur votre téléphone.',
+  outOfRange: 'Saisissez une valeur entre {{min}} et {{max}}',
+  oneDecimal: 'Une seule décimale au maximum',
+  email: 'Saisissez une adresse du type nom@exemple.fr',
+}

@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { printToFileAsync } from 'expo-print'
+import { shareAsync } from 'expo-sharing'
+import type { Files } from '../files'
+
+const UNIFORM_TYPE_IDS = {
+  'application/pdf': 'com.adobe.pdf',
+  'application/json': 'public.json',
+  'text/csv': 'public.comma-separated-values-text',
+}
+
+const getExportDirectory = () => new Directory(Paths.cache, 'exports')
+
+async function deleteExportedFiles(): Promise<void> {
+  const directory = getExportDirectory()
+  if (directory.exists) directory.delete()
+}
+
+/** A file stays until the next export: on Android the receiving app reads it after the sheet closes. */
+async function prepareExportFile(fileName: string): Promise<File> {
+  await deleteExportedFiles()
+  const directory = getExportDirectory()
+  directory.create()
+  return new File(directory, fileName)
+}
+
+function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDS): Promise<void> {
+  return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDS[mimeType] })
+}
+
+export const files: Files = {
+  deleteExportedFiles,
+
+  async sharePdf({ fileName, html, pageSize }) {
+    const file = await prepareExportFile(fileName)
+    const { uri } = await printToFileAsync({ html, ...pageSize })
+    await new File(uri).move(file)
+    await shareFile(file, 'application/pdf')
+  },
+
+  async shareTextFile({ fileName, text, mimeType }) {
+    const file = await prepareExportFile(fileName)
+    file.write(text)
+    await shareFile(file, mimeType)
+  },
+
+  async pickFile() {
+    const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' })
+    return file && { sizeBytes: file.size, readText: () => file.text() }
+  },
+}

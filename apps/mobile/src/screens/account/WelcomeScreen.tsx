@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { CheckMark } from '../../components/CheckMark'
+import { FieldError } from '../../components/FieldError'
+import { Logo } from '../../components/Logo'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { Touchable } from '../../components/Touchable'
+import { useAcceptNotice } from '../../hooks/account/useSignIn'
+import type { ScreenProps } from '../../navigation/routes'
+import { SPACING } from '../../theme'
+import { WelcomeCollage } from './WelcomeCollage'
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation()
+  const acceptNotice = useAcceptNotice()
+  const [isAccepted, setIsAccepted] = useState(false)
+  const [hasTriedToContinue, setHasTriedToContinue] = useState(false)
+
+  function startSignIn() {
+    setHasTriedToContinue(true)
+    if (isAccepted)
+      acceptNotice.mutate(undefined, { onSuccess: () => navigation.navigate('Email') })
+  }
+
+  const footer = (
+    <>
+      {hasTriedToContinue && !isAccepted && <FieldError message={t('account.noticeRequired')} />}
+      <ErrorNotice error={acceptNotice.error} />
+      <Button label={t('account.signIn')} onPress={startSignIn} />
+    </>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <WelcomeCollage />
+      <Logo />
+      <Text role="heading" variant="title" style={styles.headline}>
+        {t('account.headline')}
+      </Text>
+      <Text color="textSecondary">{t('account.valueStatement')}</Text>
+      <Touchable
+        role="checkbox"
+        aria-checked={isAccepted}
+        onPress={() => setIsAccepted(!isAccepted)}
+      >
+        <Card style={styles.notice}>
+          <CheckMark isChecked={isAccepted} />
+          <Text variant="label">{t('account.notice')}</Text>
+        </Card>
+      </Touchable>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  headline: { fontSize: 33, lineHeight: 41, paddingRight: SPACING.xl * 2 },
+  notice: { flexDirection: 'row' },
+})

@@ -1,0 +1,3 @@
+export function MeterSyncCard() {
+  return null
+}

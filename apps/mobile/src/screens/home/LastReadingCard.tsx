@@ -1,0 +1,3 @@
+export function LastReadingCard() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ScanShortcuts() {
+  return null
+}

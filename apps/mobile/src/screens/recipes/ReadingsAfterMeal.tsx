@@ -1,0 +1,3 @@
+export function ReadingsAfterMeal(_props: { recipeId: string }) {
+  return null
+}
