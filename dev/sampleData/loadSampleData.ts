@@ -1,0 +1,17 @@
+import { getWeekRange } from '@steadyfork/core'
+import { getPhoneDate } from '@steadyfork/mobile/src/i18n/phoneTime'
+import { fillPlanWeek } from '@steadyfork/mobile/src/services/editPlan'
+import { listPublishedItems } from '@steadyfork/mobile/src/storage/catalogueRepository'
+import type { Database } from '@steadyfork/mobile/src/storage/database'
+import { findProfile } from '@steadyfork/mobile/src/storage/profileRepository'
+
+const MONDAY = 1
+
+export async function loadSampleData(database: Database, now: Date): Promise<void> {
+  const profile = await findProfile(database)
+  if (!profile) throw new Error('Finish onboarding first')
+
+  const week = getWeekRange(getPhoneDate(now), MONDAY)
+  const catalogue = await listPublishedItems(database, 'recipe')
+  await fillPlanWeek(database, { week, catalogue, profile, seed: 1 }, week.startDate)
+}

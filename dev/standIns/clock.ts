@@ -1,0 +1,5 @@
+import { readSwitch } from '../switches'
+
+export function getCurrentTime(): Date {
+  return new Date(readSwitch('fixedTime') || Date.now())
+}
