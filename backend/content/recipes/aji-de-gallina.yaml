@@ -1,7 +1,7 @@
 title: Ají de gallina
 mealType: dinner
 cuisine: Peruvian
-prepMinutes: 45
+prepMinutes: 50
 servings: 2
 ingredients:
   skinless chicken breast: 240 g
@@ -20,7 +20,7 @@ ingredients:
   salt: 0.25 tsp
 steps:
   - Poach the chicken in barely simmering water for 15 minutes until cooked through, then shred, keeping the broth. Soak the bread in the milk.
-  - Boil the potatoes for 18 minutes, adding the beans for the last 5.
-  - Chop the onion, pepper, chilli and garlic and soften in the oil with the turmeric for 8 minutes. Blend with the soaked bread, walnuts, salt and 150 ml broth.
+  - Meanwhile, boil the potatoes for 18 minutes, adding the beans for the last 5.
+  - Chop the onion, pepper, chilli and garlic and soften in the oil with the turmeric over a medium heat for 8 minutes. Blend with the soaked bread, walnuts, salt and 150 ml broth.
   - Simmer the sauce for 4 minutes, stirring, then add the chicken. Spoon over the sliced potatoes, dot with the olives and serve with the beans.
 illustration: { layout: stew, blended: [slice of wholemeal bread, semi-skimmed milk, walnuts] }

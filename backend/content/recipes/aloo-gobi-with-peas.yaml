@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Cut the cauliflower into small florets and the potatoes into 2 cm pieces. Chop the onion and tomato and shred the ginger.
   - Heat the oil in a wide pan over a medium-high heat. Add the cumin, potatoes and cauliflower and fry for 7 minutes until speckled brown.
-  - Stir in the onion and ginger for 3 minutes, then the tomato, turmeric, coriander, salt and 4 tablespoons of water. Cover and cook on low for 12 minutes until tender.
+  - Stir in the onion and ginger for 3 minutes, then the tomato, turmeric, coriander, salt and 4 tbsp water. Cover and cook on low for 12 minutes until tender.
   - Add the peas and garam masala and toss, uncovered, for 3 minutes until dry.
 illustration: { layout: stir_fry, blended: [] }

@@ -18,8 +18,8 @@ ingredients:
   rapeseed oil: 4 tsp
   salt: 0.25 tsp
 steps:
-  - Grate the garlic and ginger and mix with the gram flour, paprika, thyme, salt, half the lemon juice and about 3 tablespoons of water to a thick paste.
+  - Grate the garlic and ginger and mix with the gram flour, paprika, thyme, salt, half the lemon juice and about 3 tbsp water to a thick paste.
   - Cut the cod into fingers, pat dry and coat all over.
-  - Fry in the oil in a non-stick pan over a medium-high heat for 3-4 minutes a side until crisp outside and flaking within.
+  - Fry in the oil in a non-stick pan over a medium-high heat for 3–4 minutes a side until crisp outside and flaking within.
   - Meanwhile, thinly slice the radishes and onion and toss with the chickpeas, torn mint and remaining lemon juice. Serve with the hot fish.
 illustration: { layout: plate, blended: [] }

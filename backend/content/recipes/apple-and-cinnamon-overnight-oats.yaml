@@ -12,7 +12,7 @@ ingredients:
   walnuts: 20 g
   ground cinnamon: 1 tsp
 steps:
-  - Core the apple and cut it into small dice. Simmer with half the cinnamon and 3 tablespoons of water in a covered pan for 5 minutes, until just tender. Leave to cool.
+  - Core the apple and cut it into small dice. Simmer with half the cinnamon and 3 tbsp water in a covered pan for 5 minutes, until just tender. Leave to cool.
   - Stir the oats, chia seeds, yogurt, milk and remaining cinnamon together.
   - Layer the oats and apple in jars, cover and chill for 8 hours.
   - Break the walnuts over the top just before eating.

@@ -16,7 +16,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Rub three-quarters of the oil into the flour and salt. Knead with about 60 ml water and rest for 20 minutes. Boil two-thirds of the eggs for 9 minutes, peel and chop.
-  - Heat the oven to 200 °C (180 °C fan). Chop the onion, garlic and chard and fry in the remaining oil for 10 minutes until dry. Cool, then add the chopped egg, ricotta, nutmeg and paprika.
+  - Heat the oven to 200 °C (180 °C fan). Chop the onion, garlic and chard and fry in the remaining oil over a medium heat for 10 minutes until dry. Cool, then add the chopped egg, ricotta, nutmeg and paprika.
   - Beat the remaining egg and stir most into the filling. Roll the dough into thin 14 cm rounds, fill, fold and crimp.
   - Glaze with the last of the egg and bake for 22 minutes until golden.
 illustration: { layout: patties, blended: [wholemeal flour] }

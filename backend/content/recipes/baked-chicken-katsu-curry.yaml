@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Heat the oven to 220 °C (200 °C fan). Boil the rice for 30 minutes and drain.
   - Meanwhile, flatten the chicken to 1.5 cm. Rub half the oil through the breadcrumbs. Dip the chicken in the beaten egg, then the crumbs, and bake on a rack for 18 minutes until crisp and cooked through.
-  - Chop the onion, carrots and garlic and soften in the remaining oil for 6 minutes. Add the curry powder, soy sauce and 300 ml water, simmer for 12 minutes and blend.
+  - Chop the onion, carrots and garlic and soften in the remaining oil over a medium heat for 6 minutes. Add the curry powder, soy sauce and 300 ml water, simmer for 12 minutes and blend.
   - Slice the chicken and serve with the sauce, rice and very finely shredded cabbage.
 illustration: { layout: plate, blended: [] }

@@ -1,7 +1,7 @@
 title: Baked chilaquiles verdes
 mealType: breakfast
 cuisine: Mexican
-prepMinutes: 35
+prepMinutes: 40
 servings: 2
 ingredients:
   corn tortilla: 5

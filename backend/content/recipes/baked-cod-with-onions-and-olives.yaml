@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Heat the oven to 200 °C (180 °C fan). Boil the thickly sliced potatoes and the eggs for 9 minutes, then drain and cool the eggs.
   - Cook the sliced onions, peppers and garlic with the bay in the oil over a medium heat for 15 minutes until soft and golden. Add the vinegar.
-  - Layer the potatoes, salted cod and onion mixture in a baking dish and bake for 18 minutes until the fish flakes.
-  - Finish with the olives, chopped parsley and the peeled, sliced eggs.
+  - Sprinkle the cod with the salt, layer with the potatoes and onion mixture in a baking dish and bake for 18 minutes until the fish flakes.
+  - Remove the bay and finish with the olives, chopped parsley and the peeled, sliced eggs.
 illustration: { layout: traybake, blended: [] }

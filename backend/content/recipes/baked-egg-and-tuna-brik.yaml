@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Heat the oven to 210 °C (190 °C fan). Dice the potatoes, boil for 10 minutes and crush with the tuna, harissa and the chopped spring onions, capers and parsley.
   - Brush the tortillas with half the oil and drape each in a small ovenproof bowl. Add the filling, make a hollow and crack in an egg.
-  - Fold the edges over, pin with a cocktail stick and bake for 15-18 minutes until crisp and the white is set.
+  - Fold the edges over, pin with a cocktail stick and bake for 15–18 minutes until crisp and the white is set.
   - Grate the carrots, dress with the cumin, lemon juice and remaining oil and serve beside the unpinned parcels.
 illustration: { layout: wrap, blended: [] }

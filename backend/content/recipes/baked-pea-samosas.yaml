@@ -16,7 +16,7 @@ ingredients:
   salt: 0.375 tsp
 steps:
   - Rub half the oil and half the salt into the flour. Knead with about 70 ml water to a firm dough and rest for 15 minutes.
-  - Fry the cumin and finely chopped onion, ginger and chilli in a little oil for 5 minutes. Add the peas, garam masala, lemon juice and remaining salt, cook for 4 minutes and crush.
+  - Fry the cumin and finely chopped onion, ginger and chilli in a little oil over a medium heat for 5 minutes. Add the peas, garam masala, lemon juice and remaining salt, cook for 4 minutes and crush.
   - Heat the oven to 200 °C (180 °C fan). Roll the dough into thin 15 cm rounds, halve, fold into cones, fill and seal with water.
   - Brush with the remaining oil and bake for 22 minutes, until crisp.
 illustration: { layout: patties, blended: [wholemeal flour] }

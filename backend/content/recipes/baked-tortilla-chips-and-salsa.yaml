@@ -1,7 +1,7 @@
 title: Baked tortilla chips and salsa
 mealType: snack
 cuisine: Mexican
-prepMinutes: 18
+prepMinutes: 20
 servings: 4
 ingredients:
   tomato: 3

@@ -18,8 +18,8 @@ ingredients:
   red chilli: 1
   rapeseed oil: 1 tbsp
 steps:
-  - Whisk both flours, the turmeric, coconut milk and 170 ml water. Add the sliced spring onions and rest for 15 minutes.
+  - Whisk the gram flour, cornflour, turmeric, coconut milk and 170 ml water. Add the sliced spring onions and rest for 15 minutes.
   - Mix the fish sauce, lime juice, chopped chilli and 3 tbsp water for dipping.
   - For each pancake, sear a few prawns in a little oil over a medium-high heat for 1 minute. Swirl in a thin layer of batter, add beansprouts and cover for 3 minutes.
-  - Uncover, cook for 3 minutes until crisp and fold. Wrap pieces in lettuce and mint to eat.
+  - Uncover, cook for 3 minutes until crisp and the prawns are pink, then fold. Wrap pieces in lettuce and mint to eat.
 illustration: { layout: pancakes, blended: [gram flour, cornflour, light coconut milk] }

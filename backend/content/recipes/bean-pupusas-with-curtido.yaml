@@ -20,5 +20,5 @@ steps:
   - Shred the cabbage, scald with boiling water and drain. Toss with the grated carrot, sliced jalapeño, oregano, vinegar and half the salt and leave to pickle.
   - Finely chop the onion and garlic and fry in half the oil for 6 minutes. Add the cumin and beans, mash to a stiff paste and cool.
   - Knead the masa with the remaining salt and about 125 ml warm water. Shape into balls, hollow, fill with beans, seal and pat out 1 cm thick.
-  - Cook in the remaining oil over a medium heat for 4-5 minutes a side until spotted brown. Top with the curtido.
+  - Cook in the remaining oil over a medium heat for 4–5 minutes a side until spotted brown. Top with the curtido.
 illustration: { layout: patties, blended: [masa harina, tinned kidney beans (drained)] }

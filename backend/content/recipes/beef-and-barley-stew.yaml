@@ -20,5 +20,5 @@ steps:
   - Cut the beef into large cubes, season with the pepper and brown in batches in the oil in a casserole over a high heat. Lift out.
   - Slice the onions and celery and fry over a medium heat for 8 minutes, scraping up the browned bits. Stir in the purée.
   - Return the beef with the stock, bay and 500 ml water. Cover and simmer very gently for 1 hour.
-  - Add the barley and the thickly sliced carrots and parsnips. Cook for another hour, loosening with water if needed, until the beef yields to a spoon. Finish with the Worcestershire sauce.
+  - Add the barley and the thickly sliced carrots and parsnips. Cook for another hour, loosening with water if needed, until the beef yields to a spoon. Remove the bay and finish with the Worcestershire sauce.
 illustration: { layout: stew, blended: [] }

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Grate the onion and garlic, squeeze out the liquid and knead with the beef, baharat, salt and half the chopped parsley.
   - Halve the pittas and spread the meat inside in a thin, even layer. Brush with most of the oil.
-  - Fry over a medium heat, pressing down, for 4-5 minutes a side until crisp and no pink remains.
+  - Fry over a medium heat, pressing down, for 4–5 minutes a side until crisp and no pink remains.
   - Dice the tomatoes and cucumber and toss with the lemon juice and remaining parsley and oil. Serve alongside.
 illustration: { layout: sandwich, blended: [lean beef mince, onion] }

@@ -21,5 +21,5 @@ steps:
   - Heat the oven to 160 °C (140 °C fan). Cut the beef into big cubes and brown in batches in half the oil over a high heat.
   - Add the chunked carrots, crushed garlic, purée, wine, stock, bay and pepper. Bring to the boil, cover and bake for 2 hours.
   - Brown the peeled shallots and halved mushrooms in the remaining oil, stir into the casserole and bake uncovered for 30 minutes.
-  - Meanwhile, boil the peeled, diced celeriac for 15 minutes, add the beans to heat through, then drain and blend. Ladle the beef over the purée.
+  - Meanwhile, boil the peeled, diced celeriac for 15 minutes, add the beans to heat through, then drain and blend. Remove the bay and ladle the beef over the purée.
 illustration: { layout: stew, blended: [celeriac, tinned cannellini beans (drained)] }

@@ -15,7 +15,7 @@ ingredients:
   olive oil: 4 tsp
   black pepper: 0.5 tsp
 steps:
-  - Rub the steak with the pepper and a little of the oil. Sear in a very hot pan for 2-3 minutes a side for medium-rare and rest for 5 minutes.
+  - Rub the steak with the pepper and a little of the oil. Sear in a very hot pan for 2–3 minutes a side for medium-rare and rest for 5 minutes.
   - Lower the heat and add the remaining oil, the chopped rosemary and garlic, the beans and halved tomatoes. Toss for 2 minutes, then add the vinegar.
   - Spread the rocket over plates and spoon on the warm beans.
   - Slice the steak thinly on the slant, lay it on top with its juices and shave over the Parmesan.

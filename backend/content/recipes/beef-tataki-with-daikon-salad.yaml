@@ -17,7 +17,7 @@ ingredients:
   rapeseed oil: 1 tbsp
 steps:
   - Cut the mooli and carrot into fine shreds and crisp in cold water. Boil the edamame for 4 minutes and refresh.
-  - Fry the sliced garlic in the oil over a medium heat for 1 minute until golden and lift out. Raise the heat to high and sear the steak for 1-2 minutes on every side. Rest for 5 minutes.
+  - Fry the sliced garlic in the oil over a medium heat for 1 minute until golden and lift out. Raise the heat to high and sear the steak for 1–2 minutes on every side. Rest for 5 minutes.
   - Mix the soy sauce, lemon juice and mirin.
   - Slice the beef very thinly over the drained vegetables and watercress. Add the sauce, garlic and sliced spring onions.
 illustration: { layout: plate, blended: [] }

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Fry most of the sliced spring onions with the spices in the oil over a medium heat for 1 minute. Add the rinsed beans and spinach and cook for 3 minutes, mashing, until wilted and dry.
   - Spread over half of each tortilla, add the grated cheese and fold.
-  - Toast in the wiped pan for 2-3 minutes a side until crisp and melting.
+  - Toast in the wiped pan for 2–3 minutes a side until crisp and melting.
   - Chop the tomatoes and mix with the lime juice and remaining spring onion. Serve with the quesadillas, cut into wedges.
 illustration: { layout: flatbread, blended: [tinned black beans (drained), reduced-fat Cheddar] }

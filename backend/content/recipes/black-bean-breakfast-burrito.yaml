@@ -14,7 +14,7 @@ ingredients:
   ground cumin: 0.5 tsp
   chipotle paste: 1 tsp
 steps:
-  - Warm the rinsed beans with the cumin, chipotle paste and 3 tablespoons of water for 3 minutes, mashing roughly.
+  - Warm the rinsed beans with the cumin, chipotle paste and 3 tbsp water for 3 minutes, mashing roughly.
   - Soften the sliced spring onions in the oil over a medium heat, then add the beaten eggs and scramble for 2 minutes.
   - Spread the beans over the tortillas and add the eggs, diced tomato and coriander. Tuck in the sides and roll tightly.
   - Toast seam side down in the wiped pan for a minute, until golden.

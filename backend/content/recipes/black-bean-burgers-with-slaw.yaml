@@ -20,5 +20,5 @@ steps:
   - Rinse the beans, dry well and mash roughly. Mix with the oats, egg, chipotle, cumin and finely chopped spring onions.
   - Shape into patties about 2 cm thick and chill for 15 minutes.
   - Shred the cabbage and grate the carrot. Toss with the lime juice, salt, chopped coriander and a little of the oil.
-  - Fry the burgers in the remaining oil over a medium heat for 4-5 minutes a side until crusty and hot through. Serve on the slaw.
+  - Fry the burgers in the remaining oil over a medium heat for 4–5 minutes a side until crusty and hot through. Serve on the slaw.
 illustration: { layout: patties, blended: [tinned black beans (drained), gluten-free oats, egg] }

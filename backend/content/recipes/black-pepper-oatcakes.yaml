@@ -10,7 +10,7 @@ ingredients:
   salt: 0.5 tsp
 steps:
   - Heat the oven to 180 °C (160 °C fan). Grind half the oats to a flour and mix with the rest, the coarsely ground pepper and the salt.
-  - Stir in the oil and just enough boiling water, about 100 ml, to make a firm dough. Rest for 5 minutes.
+  - Stir in the oil and about 100 ml boiling water, just enough to make a firm dough. Rest for 5 minutes.
   - Roll out 4 mm thick between sheets of baking paper and cut into 6 cm rounds.
   - Bake on a lined tray for 25 minutes, turning once, until dry and lightly golden. Cool on a rack.
 illustration: { layout: bites, blended: [porridge oats] }

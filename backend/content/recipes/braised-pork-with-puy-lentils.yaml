@@ -20,5 +20,5 @@ steps:
   - Brown the pork in the oil in a casserole over a high heat for 2 minutes a side and set aside.
   - Dice the bacon, carrots, onion and celery and cook over a medium heat for 7 minutes. Add the crushed garlic, bay, rinsed lentils (Puy if you can), stock and 500 ml water.
   - Cover and simmer for 20 minutes. Tuck in the pork and cook gently for 15 minutes more until the lentils are tender and the meat is cooked through.
-  - Stir the mustard and chopped parsley into the lentils and slice the pork over them.
+  - Remove the bay, stir the mustard and chopped parsley into the lentils and slice the pork over them.
 illustration: { layout: stew, blended: [] }

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Boil the broad beans for 4 minutes, cool under the tap and slip the larger ones from their skins.
   - Pound them to a rough paste with the mint, lemon juice, salt and half the oil.
-  - Griddle the bread over a high heat for 1-2 minutes a side, rub with the cut garlic and halve.
+  - Griddle the bread over a high heat for 1–2 minutes a side, rub with the cut garlic and halve.
   - Spread with ricotta, heap on the beans and finish with sliced radishes, the pepper and remaining oil.
 illustration: { layout: toast, blended: [frozen broad beans, ricotta] }

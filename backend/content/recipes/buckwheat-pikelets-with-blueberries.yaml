@@ -16,6 +16,6 @@ ingredients:
 steps:
   - Mash the banana with the flaxseed, vanilla, vinegar and 150 ml water and leave for 3 minutes.
   - Stir in the flour and bicarbonate of soda to make a thick batter.
-  - Brush a non-stick pan with the oil and set over a medium heat. Drop in spoonfuls, press a few blueberries into each and cook for 2 to 3 minutes a side, until springy.
+  - Brush a non-stick pan with the oil and set over a medium heat. Drop in spoonfuls, press a few blueberries into each and cook for 2–3 minutes a side, until springy.
   - Serve with the remaining berries and the hemp seeds.
 illustration: { layout: pancakes, blended: [buckwheat flour, banana, ground flaxseed] }

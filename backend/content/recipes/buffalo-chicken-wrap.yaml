@@ -16,7 +16,7 @@ ingredients:
   garlic granules: 0.5 tsp
   rapeseed oil: 2 tsp
 steps:
-  - Cut the chicken into strips and toss with the paprika, garlic and oil. Fry over a medium-high heat for 6-7 minutes until cooked through, then coat in the hot sauce off the heat.
+  - Cut the chicken into strips and toss with the paprika, garlic and oil. Fry over a medium-high heat for 6–7 minutes until cooked through, then coat in the hot sauce off the heat.
   - Mash the blue cheese into the yogurt. Shred the lettuce and cut the carrots and celery into thin sticks.
   - Warm the tortillas, spread with half the dressing and roll up around the chicken, lettuce and a few sticks.
   - Serve the remaining vegetables and dressing for dipping.

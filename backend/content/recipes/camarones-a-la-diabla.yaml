@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Blend the tomatoes, roasted peppers, garlic, chipotle and chilli flakes until smooth.
   - Slice the onion and fry in the oil over a medium-high heat for 4 minutes. Pour in the sauce, standing back as it spits, and cook for 6 minutes until thick and dark red.
-  - Add the prawns and simmer for 3-4 minutes until opaque throughout.
+  - Add the prawns and simmer for 3–4 minutes until opaque throughout.
   - Slice the avocado and sprinkle with the lime juice. Serve beside the prawns to cool the heat, with the tortillas warmed in a dry pan.
 illustration: { layout: stew, blended: [tinned chopped tomatoes] }

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Rub the steak with the crushed garlic, cumin and half each of the lime juice, oil and salt.
   - Chop the tomatoes, jalapeño and coriander and mix with the remaining lime juice and salt. Warm the beans in a splash of water.
-  - Sear the steak on a smoking griddle for 2-3 minutes a side, then rest for 5. Meanwhile, toss the whole spring onions in the remaining oil and griddle for 4 minutes until blackened in patches.
+  - Sear the steak on a smoking griddle for 2–3 minutes a side, then rest for 5. Meanwhile, toss the whole spring onions in the remaining oil and griddle for 4 minutes until blackened in patches.
   - Slice the beef across the grain and serve with the onions, beans, salsa and griddle-warmed tortillas.
 illustration: { layout: plate, blended: [] }

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Grate the carrots and cook with the cumin in a little of the oil over a medium heat for 6 minutes until soft and dry.
   - Mash the rinsed beans. Mix in the carrots, flour, salt and chopped spring onions and coriander. Shape into patties and chill for 10 minutes.
-  - Fry in the remaining oil for 4-5 minutes a side until well browned and firm.
+  - Fry in the remaining oil for 4–5 minutes a side until well browned and firm.
   - Whisk the tahini and lemon juice with 2 tbsp water and drizzle over the patties and leaves.
 illustration: { layout: patties, blended: [carrot, tinned cannellini beans (drained), gram flour] }

@@ -1,7 +1,7 @@
 title: Char siu pork with pak choi
 mealType: dinner
 cuisine: Chinese
-prepMinutes: 65
+prepMinutes: 70
 servings: 2
 ingredients:
   pork fillet: 300 g
@@ -17,7 +17,7 @@ ingredients:
   rapeseed oil: 2 tsp
 steps:
   - Mix the hoisin, soy sauce, five-spice, paprika and half the garlic, grated. Coat the pork and chill for 30 minutes. Heat the oven to 220 °C (200 °C fan).
-  - Roast on a lined tray for 22-25 minutes until cooked through, brushing halfway with the honey and leftover marinade. Rest for 5 minutes.
+  - Roast on a lined tray for 22–25 minutes until cooked through, brushing halfway with the honey and leftover marinade. Rest for 5 minutes.
   - Meanwhile, boil the rice for 25 minutes, adding the edamame for the last 4, and drain.
-  - Quarter the pak choi and stir-fry in the oil with the remaining garlic, sliced, for 3 minutes. Carve the pork thinly and serve on the rice and greens.
+  - Quarter the pak choi and stir-fry in the oil with the remaining garlic, sliced, over a high heat for 3 minutes. Carve the pork thinly and serve on the rice and greens.
 illustration: { layout: plate, blended: [] }

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Heat the grill to high. Pound the coriander and garlic with the cumin, paprika, oil and half the lemon juice to a rough paste.
   - Spread half over the chapatis. Add the finely sliced pepper and the sardines, split lengthways, and dab with the rest.
-  - Grill for 3-4 minutes until the fish sizzles and the edges are crisp.
+  - Grill for 3–4 minutes until the fish sizzles and the edges are crisp.
   - Chop the tomatoes and onion, toss with the remaining juice and spoon over the top.
 illustration: { layout: flatbread, blended: [fresh coriander] }

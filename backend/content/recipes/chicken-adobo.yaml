@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Brown the whole thighs in the oil over a medium-high heat for 4 minutes a side. Add the sliced onion and bruised garlic and fry for 3 minutes.
   - Add the vinegar, soy sauce, bay leaves, pepper and 200 ml water. Boil for 2 minutes without stirring, then cover and simmer for 20. Meanwhile, boil the rice for 25 minutes and drain.
-  - Add the beans and cook uncovered for 10 minutes, turning the chicken, until it is tender and the sauce has reduced to a glaze.
+  - Add the beans and cook uncovered for 10 minutes, turning the chicken, until it is cooked through and the sauce has reduced to a glaze.
   - Remove the bay leaves and serve over the rice.
 illustration: { layout: stew, blended: [] }

@@ -16,7 +16,7 @@ ingredients:
   mirin: 2 tsp
   wholewheat noodles: 70 g
 steps:
-  - Cut the chicken into chunks and slice the ginger. Bring to a simmer in the dashi and 700 ml water, skim well and cook gently for 20 minutes.
+  - Cut the chicken into chunks and slice the ginger. Bring to a simmer in the dashi and 700 ml water, skim well and cook gently for 20 minutes until cooked through.
   - Cut the cabbage into squares, slice the leek and carrot on the diagonal and halve the mushrooms. Add to the pot and simmer for 8 minutes until tender.
   - Mix the soy sauce, lemon juice and mirin in small bowls and dip the chicken and vegetables as you eat.
   - Boil the noodles in the remaining broth for 5 minutes and share out to finish the meal.

@@ -13,7 +13,7 @@ ingredients:
   toasted sesame oil: 2 tsp
   salt: 0.25 tsp
 steps:
-  - Rinse the rice and cut the ginger into matchsticks. Simmer the rice with half the ginger, the salt and 1.2 litres of water, partly covered, for 50 minutes, stirring occasionally.
+  - Rinse the rice and cut the ginger into matchsticks. Simmer the rice with half the ginger, the salt and 1.2 litres water, partly covered, for 50 minutes, stirring occasionally.
   - Add the chicken and sliced mushrooms and cook for 20 minutes, until the chicken is cooked through. Lift it out and shred it.
   - Whisk the rice hard to break it up. Add the sliced pak choi and chicken and simmer for 3 minutes.
   - Top with the remaining ginger, shredded spring onions and sesame oil.

@@ -19,5 +19,5 @@ steps:
   - Heat the oven to 200 °C (180 °C fan). Mix the flour, oats, half the salt and two-thirds of the oil with enough cold water for a firm dough.
   - Dice the chicken and brown in the remaining oil over a high heat. Add the sliced leeks, lower the heat and soften for 8 minutes.
   - Whisk the cornflour into the milk, pour in and stir until thick. Add the peas, mustard, chopped tarragon and remaining salt and tip into a pie dish.
-  - Roll the dough thinly, lay over the top and cut a vent. Bake for 30 minutes until crisp and bubbling.
+  - Roll the dough thinly, lay over the top and cut a vent. Bake for 30 minutes until crisp, bubbling and the chicken is cooked through.
 illustration: { layout: gratin, blended: [wholemeal flour, porridge oats, semi-skimmed milk] }

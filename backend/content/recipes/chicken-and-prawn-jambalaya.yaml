@@ -21,5 +21,5 @@ steps:
   - Dice the chicken, toss with the Cajun seasoning and brown in the oil in a deep pan over a medium-high heat.
   - Add the diced onion, peppers and celery and cook for 7 minutes. Stir in the chopped garlic, paprika and rice.
   - Add the tomatoes, stock and 200 ml water. Cover and cook over a low heat for 25 minutes.
-  - Scatter over the sliced okra and prawns, cover again and cook for 8 minutes until the rice is tender and the prawns are pink. Fork through before serving.
+  - Scatter over the sliced okra and prawns, cover again and cook for 8 minutes until the rice is tender, the chicken cooked through and the prawns pink. Fork through before serving.
 illustration: { layout: pilaf, blended: [] }

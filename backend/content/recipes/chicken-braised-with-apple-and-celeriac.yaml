@@ -17,7 +17,7 @@ ingredients:
   rapeseed oil: 2 tbsp
 steps:
   - Brown the chicken in half the oil in a casserole over a medium-high heat for 8 minutes. Add the thickly sliced leeks and peeled, cubed celeriac and cook for 5 more.
-  - Add the vinegar, let it hiss, then add the stock and sage. Cover and simmer for 30 minutes until tender.
+  - Add the vinegar, let it hiss, then add the stock and sage. Cover and simmer for 30 minutes until tender and cooked through.
   - Core the apples, cut into wedges and fry in the remaining oil for 5 minutes until golden. Steam the shredded kale for 4 minutes.
   - Stir the crème fraîche and mustard into the casserole, top with the apples and serve with the kale.
 illustration: { layout: stew, blended: [] }

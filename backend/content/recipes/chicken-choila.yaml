@@ -19,7 +19,7 @@ ingredients:
   rapeseed oil: 1 tbsp
   salt: 0.25 tsp
 steps:
-  - Flatten the thighs and cook on a very hot griddle with the halved tomatoes for 5-6 minutes a side until charred and cooked through.
+  - Flatten the thighs and cook on a very hot griddle with the halved tomatoes for 5–6 minutes a side until charred and cooked through.
   - Meanwhile, boil the edamame for 4 minutes and drain. Slice the onion, cucumber, garlic and ginger thinly.
   - Mash the tomatoes with the chilli flakes, cumin, salt and lime juice. Chop the chicken and toss in with the onion and edamame.
   - Fry the garlic and ginger in the oil until golden, add the fenugreek and turmeric and pour over at once. Mix and serve with the cucumber.

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Slice the chicken into strips and toss with the crushed garlic, paprika, cumin, salt and half the oil. Slice the peppers and onion.
   - Char the vegetables in the remaining oil in a very hot pan for 4 minutes and lift out.
-  - Fry the chicken for 5-6 minutes until browned and cooked through. Return the vegetables and squeeze in half the lime.
+  - Fry the chicken for 5–6 minutes until browned and cooked through. Return the vegetables and squeeze in half the lime.
   - Mash the avocado with the remaining lime juice. Warm the tortillas, spread with the avocado and roll up with as much filling as they hold, serving the rest alongside.
 illustration: { layout: wrap, blended: [] }

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Grind the walnuts finely and toast in a dry casserole over a medium-low heat for 5 minutes. Add 550 ml water and simmer, stirring now and then, for 30 minutes.
   - Brown the halved thighs and chopped onion in the oil over a medium-high heat with the turmeric and cinnamon.
-  - Add to the walnuts with the grated squash, molasses and salt. Simmer gently for 45 minutes until dark and thick. Meanwhile, boil the rice for 25 minutes.
+  - Add to the walnuts with the grated squash, molasses and salt. Simmer gently for 45 minutes until the sauce is dark and thick and the chicken cooked through. Meanwhile, boil the rice for 25 minutes.
   - Sharpen with lime juice, spoon over the drained rice and scatter with the pomegranate seeds.
 illustration: { layout: stew, blended: [walnuts] }

@@ -21,5 +21,5 @@ steps:
   - Finely grate the lemongrass and garlic and mix with the curry powder, oil and half the soy sauce. Cut the chicken into strips, coat and chill for 20 minutes.
   - Boil the bulgur for 10 minutes and drain. Cut the cucumber into chunks and toss with the sliced onion and vinegar.
   - Warm the peanut butter with the tamarind, chilli flakes, remaining soy sauce and 80 ml water, whisking until smooth.
-  - Thread the chicken onto metal skewers and grill on high for 8-10 minutes, turning, until charred and cooked through. Serve with the sauce, salad and bulgur.
+  - Thread the chicken onto metal skewers and grill on high for 8–10 minutes, turning, until charred and cooked through. Serve with the sauce, salad and bulgur.
 illustration: { layout: skewers, blended: [] }

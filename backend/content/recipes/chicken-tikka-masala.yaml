@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Cube the chicken and grate the garlic and ginger. Mix the chicken with half each of the yogurt, garlic, ginger, garam masala and salt, and leave for 15 minutes.
   - Finely chop the onion and fry in the oil over a medium heat for 8 minutes. Stir in the paprika and remaining garlic, ginger, garam masala and salt, then the passata and 100 ml water. Simmer for 10 minutes.
-  - Meanwhile, cut the pepper into squares. Grill it with the chicken on high for 10-12 minutes, turning, until charred and cooked through.
+  - Meanwhile, cut the pepper into squares. Grill it with the chicken on high for 10–12 minutes, turning, until charred and cooked through.
   - Fold both into the sauce off the heat with the remaining yogurt. Serve with the warmed chapatis.
 illustration: { layout: stew, blended: [passata, low-fat Greek yogurt] }

@@ -20,5 +20,5 @@ steps:
   - Cut the leeks, carrots and peeled celeriac into matchsticks. Sweat in the oil over a medium-low heat for 6 minutes.
   - Add the quartered potatoes, stock, bay and 400 ml water and bring to a simmer. Add the chicken, cover and poach gently for 18 minutes until cooked through. Lift out and slice.
   - Beat the egg with the crème fraîche and a ladle of broth. Stir into the pan over a very low heat for 3 minutes until lightly thickened; do not boil.
-  - Return the chicken with the chopped parsley and pepper.
+  - Remove the bay and return the chicken with the chopped parsley and pepper.
 illustration: { layout: soup, blended: [half-fat crème fraîche] }

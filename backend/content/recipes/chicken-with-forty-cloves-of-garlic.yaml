@@ -19,5 +19,5 @@ steps:
   - Heat the oven to 180 °C (160 °C fan). Season the drumsticks with the salt and pepper and brown in the oil in a casserole over a medium-high heat.
   - Add the unpeeled garlic and sliced celery and stir for 2 minutes. Add the wine, thyme, bay and 100 ml water.
   - Cover tightly and bake for 50 minutes until the meat is leaving the bone.
-  - Boil the beans for 5 minutes and toast the bread. Squeeze the soft garlic on to the toast and eat with the chicken, beans and juices.
+  - Boil the beans for 5 minutes and toast the bread. Remove the bay. Squeeze the soft garlic on to the toast and eat with the chicken, beans and juices.
 illustration: { layout: stew, blended: [] }

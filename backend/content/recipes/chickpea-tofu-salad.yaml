@@ -1,4 +1,4 @@
-title: Chickpea tofu salad
+title: Burmese chickpea-flour tofu salad
 mealType: lunch
 cuisine: Burmese
 prepMinutes: 90

@@ -18,7 +18,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Finely chop the parsley and garlic and stir with the oregano, chilli, vinegar, salt and most of the oil.
-  - Rub the steak and quartered pepper with the remaining oil. Griddle over a high heat, giving the steak 2-3 minutes a side and the pepper 8 minutes in all.
+  - Rub the steak and quartered pepper with the remaining oil. Griddle over a high heat, giving the steak 2–3 minutes a side and the pepper 8 minutes in all.
   - Rest the meat for 4 minutes while you char the bread on the griddle.
   - Slice the steak thinly and sandwich with the pepper, sliced tomato, rocket and plenty of chimichurri.
 illustration: { layout: sandwich, blended: [fresh parsley] }

@@ -13,7 +13,7 @@ ingredients:
   strawberries: 100 g
   vanilla extract: 0.5 tsp
 steps:
-  - Chop the dates very finely and mash with the cocoa and 4 tablespoons of boiling water to a glossy paste.
+  - Chop the dates very finely and mash with the cocoa and 4 tbsp boiling water to a glossy paste.
   - Whisk in the milk, yogurt and vanilla, then stir in the oats. Divide between jars, cover and chill for 8 hours.
   - Toast the hazelnuts in a dry pan over a medium heat for 3 minutes and crush them roughly.
   - Stir the oats and top with the nuts and sliced strawberries.

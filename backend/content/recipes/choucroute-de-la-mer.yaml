@@ -19,5 +19,5 @@ steps:
   - Soften the sliced onion in the oil in a wide pan over a medium heat. Add the finely shredded cabbage, rinsed sauerkraut, caraway, bay, half the wine and 150 ml water. Cover and simmer for 22 minutes.
   - Meanwhile, boil the potatoes for 18 minutes.
   - Cut the fish into large pieces, lay on the cabbage, cover and steam for 8 minutes until it flakes.
-  - Boil the remaining wine until reduced by half and whisk in the crème fraîche. Spoon over the fish and serve with the potatoes.
+  - Boil the remaining wine until reduced by half and whisk in the crème fraîche. Spoon over the fish and serve with the potatoes, leaving the bay behind.
 illustration: { layout: plate, blended: [] }

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Heat the oven to 190 °C (170 °C fan). Rub the turkey with the sage, pepper, clementine zest and a third of the oil, then drape with the bacon.
   - Quarter the parsnips and carrots lengthways, toss with the halved sprouts and remaining oil and spread over a tray.
-  - Roast the turkey in a small tin for 40-45 minutes until the juices run clear, with the vegetables above. Scatter them with the chopped hazelnuts for the last 5 minutes.
+  - Roast the turkey in a small tin for 40–45 minutes until the juices run clear, with the vegetables above. Scatter them with the chopped hazelnuts for the last 5 minutes.
   - Rest the turkey for 10 minutes. Simmer the stock, clementine juice and slaked cornflour in its tin to make a gravy.
 illustration: { layout: plate, blended: [] }

@@ -15,6 +15,6 @@ ingredients:
 steps:
   - Simmer the berries with a spoonful of water over a low heat for 5 minutes, until juicy.
   - Whisk the eggs, milk, cinnamon and vanilla in a shallow dish. Soak the bread for 30 seconds on each side.
-  - Fry in the oil over a medium heat for 2 to 3 minutes a side, until golden and slightly puffed.
+  - Fry in the oil over a medium heat for 2–3 minutes a side, until golden and slightly puffed.
   - Cut into triangles and serve with the yogurt and warm berries.
 illustration: { layout: toast, blended: [] }

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Chop the fennel, onion, pepper and most of the garlic and soften in the oil over a medium heat for 10 minutes.
   - Add the chilli, oregano and wine and boil for 3 minutes. Add the tomatoes and 350 ml water and simmer for 20 minutes.
-  - Scrub the mussels, discarding any that will not close. Add with the prawns and chunks of cod, cover and cook for 5 minutes until opaque. Discard unopened shells.
+  - Scrub the mussels, discarding any that stay open when tapped. Add with the prawns and chunks of cod, cover and cook for 5 minutes until opaque. Discard unopened shells.
   - Toast the bread, rub with the remaining garlic and serve for dunking.
 illustration: { layout: stew, blended: [tinned chopped tomatoes] }

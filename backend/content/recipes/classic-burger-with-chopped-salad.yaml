@@ -17,7 +17,7 @@ ingredients:
   black pepper: 0.5 tsp
 steps:
   - Shape the mince into patties about 1.5 cm thick, dimple the centres and season with the pepper.
-  - Brush with a little of the oil and fry over a medium-high heat for 4-5 minutes a side until no pink remains. Toast the bread.
+  - Brush with a little of the oil and fry over a medium-high heat for 4–5 minutes a side until no pink remains. Toast the bread.
   - Set aside a few lettuce leaves and slices of tomato and onion. Chop the rest with the cucumber and toss with the vinegar and remaining oil.
   - Spread the toast with the mustard and stack with the burgers, sliced gherkins and reserved vegetables. Serve with the salad.
 illustration: { layout: sandwich, blended: [lean beef mince] }

@@ -20,7 +20,7 @@ ingredients:
   salt: 0.5 tsp
 steps:
   - Heat the oven to 150 °C (130 °C fan). Blend the peeled orange with the garlic, paprika, cumin, allspice, oregano, oil, salt and a third of the lime juice.
-  - Coat the pork and pack into a small casserole with 100 ml water. Seal with foil and a lid and bake for 100 minutes until it pulls apart.
+  - Coat the pork and pack into a small casserole with 100 ml water. Seal with foil and a lid and bake for 1 hour 40 minutes until it pulls apart.
   - Meanwhile, finely slice the onions and deseeded chilli. Scald with boiling water, drain and steep in the remaining lime juice.
   - Shred the pork into its juices. Warm and crush the beans, spread on hot tortillas and top with the pork and pink onions.
 illustration: { layout: tacos, blended: [] }

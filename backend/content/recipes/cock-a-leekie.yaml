@@ -18,5 +18,5 @@ steps:
   - Brown the drumsticks in the oil over a medium-high heat for 6 minutes. Slice the leeks, keeping the green and white parts separate.
   - Add the leek greens, diced carrots, barley, bay, thyme, stock and 1.2 litres water. Simmer for 40 minutes, until the chicken falls from the bone.
   - Lift out the drumsticks and herbs. Add the leek whites and sliced prunes and simmer for 10 minutes.
-  - Shred the meat back into the pan and season with the pepper.
+  - Remove the bay, shred the meat back into the pan and season with the pepper.
 illustration: { layout: soup, blended: [] }

@@ -16,5 +16,5 @@ steps:
   - Toast the oats in a dry pan over a medium heat for 4 minutes. Stir in the cinnamon, three-quarters of the cocoa and 120 ml hot water and leave to cool.
   - Whisk the ricotta, yogurt, syrup and vanilla until smooth. Stone and halve the cherries.
   - Layer the oats, cherries and ricotta mixture in glasses, ending with ricotta.
-  - Chill for an hour, then sift the remaining cocoa over the top.
+  - Chill for 1 hour, then sift the remaining cocoa over the top.
 illustration: { layout: yogurt_bowl, blended: [ricotta, 0% Greek yogurt] }

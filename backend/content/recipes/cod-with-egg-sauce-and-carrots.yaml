@@ -15,7 +15,7 @@ ingredients:
   salt: 0.125 tsp
   black pepper: 0.25 tsp
 steps:
-  - Slice the potatoes and carrots thickly and boil for 12 minutes. Hard-boil the eggs for 9 minutes, then cool under the tap.
+  - Slice the potatoes and carrots thickly and boil for 12 minutes. Boil the eggs alongside for 9 minutes, then cool under the tap.
   - Meanwhile, bring a shallow pan of water and the vinegar to a simmer. Slip in the cod, cover and leave on the lowest heat for 7 minutes until it flakes.
   - Melt the butter with the lemon juice and 3 tbsp of the poaching water. Stir in the peeled, chopped eggs, snipped chives, salt and pepper.
   - Spoon over the drained fish and vegetables.

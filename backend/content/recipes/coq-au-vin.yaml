@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Dust the chicken with the flour and brown in half the oil in a casserole over a medium-high heat. Lift out.
   - Fry the diced bacon, peeled shallots and thickly sliced carrots for 6 minutes. Add the crushed garlic and wine and boil for 3 minutes.
-  - Return the chicken with the stock, thyme and bay. Simmer, half covered, for 40 minutes until tender.
+  - Return the chicken with the stock, thyme and bay. Simmer, half covered, for 40 minutes until tender and cooked through, then remove the bay.
   - Fry the halved mushrooms in the remaining oil over a high heat until golden and stir them in. Boil the beans for 5 minutes to serve alongside.
 illustration: { layout: stew, blended: [] }

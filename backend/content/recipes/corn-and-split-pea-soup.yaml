@@ -17,7 +17,7 @@ ingredients:
   fresh thyme: 4 g
   fresh coriander: 20 g
 steps:
-  - Chop the onion and garlic and soften in the oil with the thyme leaves for 5 minutes.
+  - Chop the onion and garlic and soften in the oil with the thyme leaves over a medium heat for 5 minutes.
   - Add the rinsed split peas, stock and 900 ml water. Boil for 10 minutes, then simmer for 35, until soft. Whisk to break them up.
   - Add the cubed pumpkin, sliced carrots, sweetcorn, coconut milk and the whole, unpierced chilli. Simmer for 20 minutes, stirring carefully.
   - Remove the chilli and stir in the chopped coriander.

@@ -1,7 +1,7 @@
 title: Cottage cheese with melon and mint
 mealType: breakfast
 cuisine: American
-prepMinutes: 10
+prepMinutes: 12
 servings: 2
 ingredients:
   low-fat cottage cheese: 320 g

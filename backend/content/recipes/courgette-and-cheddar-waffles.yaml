@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Heat a waffle iron. Grate the courgette and wring it as dry as you can in a tea towel.
   - Whisk the eggs, milk, flour, baking powder and pepper. Fold in the courgette, grated cheese and half the snipped chives.
-  - Brush the iron with the oil and cook in batches for 5 to 6 minutes, until deep golden and crisp.
+  - Brush the iron with the oil and cook in batches for 5–6 minutes, until deep golden and crisp.
   - Serve with the halved tomatoes, tossed with the remaining chives.
 illustration: { layout: pancakes, blended: [wholemeal flour, egg, courgette, semi-skimmed milk] }

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Grate the courgettes, toss with the salt and leave for 10 minutes. Wring very dry in a clean tea towel.
   - Mix with the flour, egg, crumbled feta and chopped spring onions and herbs.
-  - Heat the oil in a non-stick pan over a medium heat. Fry flattened spoonfuls, in batches, for 3-4 minutes a side until deep gold and set inside.
+  - Heat the oil in a non-stick pan over a medium heat. Fry flattened spoonfuls, in batches, for 3–4 minutes a side until deep gold and set inside.
   - Stir the lemon juice into the yogurt and serve with the fritters and sliced tomatoes.
 illustration: { layout: patties, blended: [courgette, gram flour, egg] }

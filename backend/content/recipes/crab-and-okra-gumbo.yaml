@@ -22,5 +22,5 @@ steps:
   - Stir the oil and flour in a heavy pan over a medium-low heat for 12 minutes until deep brown, without letting it burn.
   - Add the diced onion, peppers, celery and garlic and cook for 6 minutes. Stir in the seasoning, bay, tomatoes, stock and 500 ml water.
   - Add the sliced okra and simmer for 30 minutes until thick. Meanwhile, boil the rice for 25 minutes.
-  - Add the prawns and crab and cook for 4 minutes until pink and piping hot. Ladle around the drained rice.
+  - Add the prawns and crab and cook for 4 minutes until pink and piping hot. Remove the bay and ladle around the drained rice.
 illustration: { layout: stew, blended: [] }

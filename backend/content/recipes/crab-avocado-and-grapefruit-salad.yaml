@@ -17,5 +17,5 @@ steps:
   - Cut the peel and pith from the grapefruit and cut out the segments over a bowl. Whisk the juice that collects with the mustard and oil.
   - Pick over the crab for shell, then mix with the snipped chives and a spoonful of the dressing.
   - Arrange the chicory leaves, sliced avocado and grapefruit on plates and spoon over the remaining dressing.
-  - Heap the crab in the middle, dust with cayenne and serve with the crispbreads.
+  - Heap the crab in the middle, dust with cayenne and serve with the crispbreads. If you take any medicines, check their leaflets first, as some must not be combined with grapefruit; an orange works too.
 illustration: { layout: salad, blended: [] }

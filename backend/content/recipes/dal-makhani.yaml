@@ -18,7 +18,7 @@ ingredients:
   ground fenugreek: 0.5 tsp
   salt: 0.5 tsp
 steps:
-  - Rinse the lentils and simmer in 1 litre of water for 30 minutes until very soft. Do not drain.
+  - Rinse the lentils and simmer in 1 litre water for 30 minutes until very soft. Do not drain.
   - Meanwhile, finely chop the onion and soften in the oil and half the butter over a medium heat for 8 minutes. Grate in the garlic and ginger, add the paprika, fenugreek and passata and cook for 10 minutes.
   - Tip in the lentils, beans and salt. Simmer on low for 30 minutes, stirring and mashing often and adding water if it sticks.
   - Beat in the garam masala and remaining butter, then swirl with the crème fraîche.

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Smear the chicken with half the Dijon mustard and the pepper. Brown in the oil over a medium heat for 4 minutes a side, then lift out.
   - Add the halved shallots and the carrots, sliced on the slant, and cook for 5 minutes. Pour in the wine and 200 ml water, scraping the pan.
-  - Return the chicken with the thyme, cover and simmer for 30 minutes until tender. Meanwhile, boil the spelt for 20 minutes and drain.
+  - Return the chicken with the thyme, cover and simmer for 30 minutes until tender and cooked through. Meanwhile, boil the spelt for 20 minutes and drain.
   - Stir the crème fraîche and all the remaining mustard into the sauce, warm without boiling and serve over the spelt.
 illustration: { layout: stew, blended: [half-fat crème fraîche] }

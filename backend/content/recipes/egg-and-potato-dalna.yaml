@@ -1,7 +1,7 @@
 title: Egg and potato dalna
 mealType: dinner
 cuisine: Bangladeshi
-prepMinutes: 40
+prepMinutes: 45
 servings: 2
 ingredients:
   egg: 4

@@ -16,6 +16,6 @@ ingredients:
 steps:
   - Heat the oven to 200 °C (180 °C fan). Remove the mushroom stalks and scrape out some gills to deepen the cups.
   - Brush with the oil mixed with the crushed garlic, thyme leaves and salt. Roast for 10 minutes, then tip out any liquid.
-  - Crack an egg into each, add the pepper and bake for 12 to 14 minutes, until the whites are set.
+  - Crack an egg into each, add the pepper and bake for 12–14 minutes, until the whites are set.
   - Serve with the rocket and toasted bread.
 illustration: { layout: stuffed, blended: [] }

@@ -16,7 +16,7 @@ ingredients:
   salt: 0.25 tsp
 steps:
   - Heat the oven to 200 °C (180 °C fan). Toss the tomatoes, onion wedges and unpeeled garlic with the oil, oregano and salt. Roast for 25 minutes until burst and sticky.
-  - Meanwhile, simmer the spelt for 20-25 minutes until tender but chewy. Drain.
+  - Meanwhile, simmer the spelt for 20–25 minutes until tender but chewy. Drain.
   - Squeeze the garlic from its skins and mash into the tray juices with the vinegar. Stir in the spelt.
   - Fold through the rocket and top with spoonfuls of ricotta.
 illustration: { layout: grain_bowl, blended: [] }

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Heat the oven to 210 °C (190 °C fan). Cut the fennel bulbs and onion into thin wedges, toss with half the oil and roast for 18 minutes.
   - Pound the garlic, fennel seeds, rosemary leaves, lemon zest, salt and pepper with the remaining oil and rub over the pork.
-  - Stir the beans and 150 ml water into the tin, lay the pork on top and roast for 22-25 minutes until cooked through.
+  - Stir the beans and 150 ml water into the tin, lay the pork on top and roast for 22–25 minutes until cooked through.
   - Rest the meat for 5 minutes, then slice. Stir the lemon juice through the beans.
 illustration: { layout: traybake, blended: [] }

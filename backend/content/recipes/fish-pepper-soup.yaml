@@ -18,7 +18,7 @@ ingredients:
   black pepper: 0.5 tsp
   fresh basil: 12 g
 steps:
-  - Blend the onion, ginger, garlic and deseeded chilli with the stock. Pour into a pan with the spices and 400 ml water and bring to the boil.
+  - Blend the onion, ginger, garlic and deseeded chilli with the stock. Pour into a pan with the allspice, nutmeg, pepper and 400 ml water and bring to the boil.
   - Peel and thickly slice the plantain, a green one if possible. Add it and simmer for 15 minutes, until nearly tender.
   - Add the trimmed okra and the fish, in large pieces. Simmer without stirring for 6 minutes, until the fish flakes.
   - Push in the spinach and torn basil and let them wilt.

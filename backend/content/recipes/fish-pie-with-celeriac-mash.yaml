@@ -20,5 +20,5 @@ steps:
   - Heat the oven to 200 °C (180 °C fan). Peel and cube the celeriac and potatoes, boil for 18 minutes, then drain thoroughly and mash with the pepper.
   - Meanwhile, soften the sliced leeks in the oil over a medium heat for 8 minutes. Whisk the cornflour into the milk, pour in and stir until thick. Add the mustard, peas and chopped dill.
   - Skin the fish, cut into large chunks and fold through the sauce in a baking dish.
-  - Top with the mash and bake for 30 minutes until browned and bubbling in the centre.
+  - Top with the mash and bake for 30 minutes until browned and bubbling and the fish in the centre flakes.
 illustration: { layout: gratin, blended: [celeriac, potatoes, semi-skimmed milk] }

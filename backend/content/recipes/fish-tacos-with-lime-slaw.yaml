@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Shred the cabbage finely and scrunch with half the salt and most of the lime juice. Toss with the chopped jalapeño and coriander.
   - Cut the cod into fingers and dust with the paprika, cumin and remaining salt.
-  - Fry in the oil over a medium-high heat for 2-3 minutes a side until crusted and flaking.
+  - Fry in the oil over a medium-high heat for 2–3 minutes a side until crusted and flaking.
   - Heat the tortillas in a dry pan for 20 seconds a side. Fill with the slaw, fish and sliced avocado and sprinkle with the last of the lime juice.
 illustration: { layout: tacos, blended: [] }

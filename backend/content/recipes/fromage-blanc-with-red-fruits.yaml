@@ -1,7 +1,7 @@
 title: Fromage blanc with red fruits
 mealType: breakfast
 cuisine: French
-prepMinutes: 15
+prepMinutes: 18
 servings: 2
 ingredients:
   quark: 350 g

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Boil the rice for 25 minutes, until tender, and drain well.
   - Meanwhile, finely dice the onion and pepper and fry in the oil over a medium heat for 7 minutes. Add the crushed garlic and cumin for a minute.
-  - Stir in the beans, tamarind, hot pepper sauce and 5 tablespoons of water and simmer for 3 minutes.
+  - Stir in the beans, tamarind, hot pepper sauce and 5 tbsp water and simmer for 3 minutes.
   - Add the rice and fry for 3 minutes, until speckled and dry. Fold in the chopped coriander.
 illustration: { layout: pilaf, blended: [] }

@@ -16,6 +16,6 @@ ingredients:
 steps:
   - Boil the bulgur for 10 minutes and drain. Meanwhile, shred the cabbage hair-thin and leave to crisp in cold water.
   - Grate the ginger into the soy sauce and mirin. Slice the onion and cut the pork into very thin, wide slices.
-  - Fry the pork in the oil over a high heat for 1-2 minutes a side until cooked through. Lift out, soften the onion for 3 minutes, then return the pork with the sauce and toss until glazed.
+  - Fry the pork in the oil over a high heat for 1–2 minutes a side until cooked through. Lift out, soften the onion for 3 minutes, then return the pork with the sauce and toss until glazed.
   - Serve against a mound of drained cabbage, with tomato wedges and the bulgur.
 illustration: { layout: plate, blended: [] }

@@ -22,5 +22,5 @@ steps:
   - Boil the bulgur for 10 minutes and drain. Meanwhile, blend the onion, tomatoes and garlic with the coriander, paprika, turmeric and cayenne.
   - Fry the paste in the oil over a medium-high heat for 5 minutes, stirring, until it darkens.
   - Halve the beans and add with the coconut milk, tamarind, salt and 150 ml boiling water. Cover and simmer for 4 minutes.
-  - Cut the cod into large chunks, slide into the sauce and poach gently for 4-5 minutes until it flakes. Serve over the bulgur.
+  - Cut the cod into large chunks, slide into the sauce and poach gently for 4–5 minutes until it flakes. Serve over the bulgur.
 illustration: { layout: stew, blended: [light coconut milk, tomato] }

@@ -18,5 +18,5 @@ steps:
   - Cut the tomatoes into rough wedges and the cucumber into thick half moons. Slice the pepper and onion into thin rings.
   - Toss with the vinegar, olives and half the oil, and divide between shallow bowls.
   - Lay the feta on top in slabs and sprinkle with the oregano and remaining oil.
-  - Toast the pittas for 1-2 minutes and cut into triangles for mopping up the juices.
+  - Toast the pittas for 1–2 minutes and cut into triangles for mopping up the juices.
 illustration: { layout: salad, blended: [] }

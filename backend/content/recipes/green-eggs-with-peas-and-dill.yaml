@@ -15,7 +15,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Slice the leek finely and soften in the oil with the cumin and salt over a medium heat for 5 minutes.
-  - Add the peas, spinach and 4 tablespoons of water and cook for 3 minutes. Crush some of the peas and stir in half the chopped dill.
+  - Add the peas, spinach and 4 tbsp water and cook for 3 minutes. Crush some of the peas and stir in half the chopped dill.
   - Make hollows, crack in the eggs, cover and cook gently for 5 minutes, until the whites are set.
   - Finish with the lemon zest, a squeeze of juice and the remaining dill.
 illustration: { layout: skillet_eggs, blended: [spinach] }

@@ -14,7 +14,7 @@ ingredients:
   lemon: 0.25
 steps:
   - Slice the halloumi thinly and the tomatoes thickly, and sprinkle both with the oregano.
-  - Sear in a dry non-stick pan over a medium-high heat for 1 to 2 minutes a side, until the cheese is golden.
+  - Sear in a dry non-stick pan over a medium-high heat for 1–2 minutes a side, until the cheese is golden.
   - Toast the pittas and split them open. Crush the avocado with the lemon juice and spread it inside.
   - Fill with the halloumi, tomatoes, sliced cucumber and mint leaves.
 illustration: { layout: sandwich, blended: [] }

@@ -1,7 +1,7 @@
 title: Hazelnut and mushroom nut roast
 mealType: dinner
 cuisine: British
-prepMinutes: 80
+prepMinutes: 95
 servings: 6
 ingredients:
   hazelnuts: 180 g

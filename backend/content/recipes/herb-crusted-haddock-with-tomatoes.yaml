@@ -1,7 +1,7 @@
 title: Herb-crusted haddock with tomatoes
 mealType: dinner
 cuisine: Everyday
-prepMinutes: 20
+prepMinutes: 25
 servings: 2
 ingredients:
   haddock fillet: 280 g

@@ -15,7 +15,7 @@ ingredients:
   black pepper: 0.25 tsp
 steps:
   - Chop the shallot very finely and soften it in the oil over a medium heat for 4 minutes.
-  - Stir in the paprika, then the passata, mustard, vinegar and 4 tablespoons of water.
+  - Stir in the paprika, then the passata, mustard, vinegar and 4 tbsp water.
   - Add the rinsed beans and simmer for 10 minutes, crushing a few against the pan, until the sauce clings.
   - Toast the bread, spoon the beans over and finish with the pepper.
 illustration: { layout: toast, blended: [passata] }

@@ -18,5 +18,5 @@ steps:
   - Heat the oven to 200 °C (180 °C fan). Dice the onion and pepper and soften in the oil in an ovenproof pan over a medium heat for 7 minutes.
   - Add the chopped garlic, paprika, salt and tomatoes and simmer for 10 minutes. Stir in the peas.
   - Make hollows, crack in the eggs and tuck thin slices of chorizo between them.
-  - Bake for 8 to 10 minutes, until the whites are set and the chorizo sizzles.
+  - Bake for 8–10 minutes, until the whites are set and the chorizo sizzles.
 illustration: { layout: skillet_eggs, blended: [tinned chopped tomatoes] }

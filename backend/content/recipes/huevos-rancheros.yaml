@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Soften the chopped onion, jalapeño and garlic in half the oil over a medium heat for 4 minutes. Add the tomatoes and salt and simmer for 7 minutes.
   - Heat the rinsed beans with a splash of water for 3 minutes and mash.
-  - Warm the tortillas in a dry frying pan, then fry the eggs in the remaining oil for 3 minutes.
+  - Warm the tortillas in a dry frying pan, then fry the eggs in the remaining oil for 3 minutes, until the whites are set.
   - Overlap the tortillas on plates and top with the beans, eggs, sauce and coriander.
 illustration: { layout: tacos, blended: [tinned chopped tomatoes] }

@@ -1,7 +1,7 @@
 title: Hunter's chicken with green beans
 mealType: dinner
 cuisine: British
-prepMinutes: 40
+prepMinutes: 45
 servings: 2
 ingredients:
   skinless chicken breast: 280 g

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Boil the rice for 25 minutes and drain. Meanwhile, blend the chillies, garlic, chopped lemongrass heart, turmeric, tamarind, salt and three-quarters of the shallots.
   - Fry the paste in the oil over a medium heat for 6 minutes until thick. Cool slightly and spread over the mackerel.
-  - Lay the fish on a foil-lined tray with the whole okra and grill on high for 8-10 minutes, turning the okra, until charred and the fish flakes.
+  - Lay the fish on a foil-lined tray with the whole okra and grill on high for 8–10 minutes, turning the okra, until charred and the fish flakes.
   - Dice the cucumber and remaining shallot, toss with the lime juice and serve with the fish, okra and rice.
 illustration: { layout: plate, blended: [] }

@@ -17,7 +17,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Thinly slice the onion and toss with the sumac, parsley leaves and half the lemon juice.
-  - Remove any bones from the mackerel and rub with the oil, salt and chilli. Fry skin side down over a medium-high heat for 3 minutes, then turn for 1-2 minutes until opaque.
+  - Remove any bones from the mackerel and rub with the oil, salt and chilli. Fry skin side down over a medium-high heat for 3 minutes, then turn for 1–2 minutes until opaque.
   - Lift out and press the bread into the hot pan for 1 minute.
   - Sandwich the fish with the lettuce, sliced tomatoes and onion, squeezing over the remaining lemon.
 illustration: { layout: sandwich, blended: [] }

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Blend the spring onions, chilli, garlic, allspice, oil, salt and half each of the thyme leaves and lime juice. Slash the chicken, coat and chill for 30 minutes.
   - Simmer the rice, beans and remaining thyme in the coconut milk and 150 ml water, tightly covered, for 30 minutes until tender and dry.
-  - Meanwhile, grill the chicken on high for 7-8 minutes a side until blackened at the edges and cooked through.
+  - Meanwhile, grill the chicken on high for 7–8 minutes a side until blackened at the edges and cooked through.
   - Shred the cabbage finely, scrunch with the remaining lime juice and serve with the chicken and rice.
 illustration: { layout: plate, blended: [] }

@@ -13,7 +13,7 @@ ingredients:
   vanilla extract: 1 tsp
   ground cinnamon: 0.5 tsp
 steps:
-  - Stone and quarter the plums and stew gently with the cinnamon and 4 tablespoons of water for 10 minutes.
+  - Stone and quarter the plums and stew gently with the cinnamon and 4 tbsp water for 10 minutes.
   - Separate the eggs. Beat the yolks with the flour, milk and vanilla, then fold in the stiffly whisked whites.
   - Melt half the butter in a large pan over a medium-low heat. Add the batter, cover and cook for 6 minutes, then quarter, flip and cook for 3 more.
   - Tear into pieces, toss with the sugar and remaining butter until golden and serve with the plums.

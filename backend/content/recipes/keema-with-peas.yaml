@@ -18,7 +18,7 @@ ingredients:
   wholemeal chapati: 2
 steps:
   - Finely chop the onion and chilli and fry in the oil over a medium-high heat for 3 minutes.
-  - Add the mince and cook for 5 minutes, breaking it up, until well browned. Meanwhile, chop the tomatoes.
+  - Add the mince and cook for 5 minutes, breaking it up, until browned and cooked through. Meanwhile, chop the tomatoes.
   - Grate in the garlic and ginger, then add the tomatoes, turmeric, salt, most of the garam masala and 100 ml water. Simmer briskly for 5 minutes.
   - Stir in the peas for 3 minutes until hot and the pan is nearly dry. Sprinkle with the remaining garam masala and serve with the warmed chapatis.
 illustration: { layout: stew, blended: [] }

@@ -15,7 +15,7 @@ ingredients:
   fish sauce: 1.5 tsp
   fresh coriander: 10 g
 steps:
-  - Simmer the rinsed rice with the bruised lemongrass and shredded ginger in 1 litre of water, covered, for 28 minutes.
+  - Simmer the rinsed rice with the bruised lemongrass and shredded ginger in 1 litre water, covered, for 28 minutes.
   - Meanwhile, fry the chopped garlic gently in the oil for 3 minutes, until golden, and tip both into a cup.
   - Add the thinly sliced celery and Chinese leaf to the rice for 2 minutes, then the prawns and fish sauce for 3 more, until pink throughout.
   - Discard the lemongrass and serve topped with the garlic oil and coriander.

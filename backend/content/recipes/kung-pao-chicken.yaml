@@ -19,7 +19,7 @@ ingredients:
   bulgur wheat: 70 g
 steps:
   - Boil the bulgur for 10 minutes and drain. Meanwhile, cut the chicken, pepper, celery and spring onions into 1.5 cm pieces and slice the garlic.
-  - Toss the chicken with half the cornflour. Mix the rest with the soy sauce, vinegar, honey and 4 tablespoons of water.
+  - Toss the chicken with half the cornflour. Mix the rest with the soy sauce, vinegar, honey and 4 tbsp water.
   - Stir-fry the chicken in the oil over a high heat for 4 minutes. Add the chilli flakes, garlic and vegetables and toss for 3 minutes until the chicken is cooked through.
   - Add the sauce and peanuts, stir until shiny and serve on the bulgur.
 illustration: { layout: stir_fry, blended: [] }

@@ -20,7 +20,7 @@ ingredients:
   salt: 0.25 tsp
 steps:
   - Chop the onion and fry in two-thirds of the oil over a medium heat for 7 minutes. Grate in the garlic and ginger and add the cumin, turmeric and cayenne.
-  - Chop the tomatoes and cook them in for 4 minutes. Add the rinsed dal and 1 litre of water and simmer for 20 minutes.
+  - Chop the tomatoes and cook them in for 4 minutes. Add the rinsed dal and 1 litre water and simmer for 20 minutes.
   - Tip in all the beans, the chickpeas and salt and simmer for 15 minutes more until the dal has melted into a thick broth.
   - Sizzle the thyme in the remaining oil for a few seconds and stir through just before serving.
 illustration: { layout: stew, blended: [dried moong dal, tomato] }

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Knead the flour, oil, half the salt and 70 ml water until smooth. Rest for 20 minutes. Heat the oven to 250 °C (230 °C fan) with a baking sheet inside.
   - Mince the pepper, garlic and half the onion and squeeze dry. Mix with the lamb, tomato purée, baharat and remaining salt.
-  - Roll the dough into very thin rounds, spread with the meat and bake for 7-8 minutes until cooked through.
+  - Roll the dough into very thin rounds, spread with the meat and bake for 7–8 minutes until cooked through.
   - Slice the remaining onion and the tomato, toss with the sumac, parsley and lemon juice, and roll up inside.
 illustration: { layout: flatbread, blended: [wholemeal flour, lean lamb mince, red pepper, tomato purée] }

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Boil the bulgur for 12 minutes and drain.
   - Meanwhile, grate half the onion and knead into the lamb with the cumin, chilli, salt and half the chopped parsley. Shape into small, flat ovals.
-  - Cook on a hot griddle for 3-4 minutes a side until browned and cooked through.
+  - Cook on a hot griddle for 3–4 minutes a side until browned and cooked through.
   - Dice the tomatoes, cucumber, pepper and remaining onion and toss with the sumac, lemon juice, oil and remaining parsley. Serve with the köfte and bulgur.
 illustration: { layout: patties, blended: [lean lamb mince] }

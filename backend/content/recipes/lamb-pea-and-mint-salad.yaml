@@ -15,7 +15,7 @@ ingredients:
   honey: 0.5 tsp
   salt: 0.25 tsp
 steps:
-  - Rub the lamb with a little of the oil and half the salt. Sear over a high heat for 3-4 minutes a side until browned and pink inside. Rest for 5 minutes.
+  - Rub the lamb with a little of the oil and half the salt. Sear over a high heat for 3–4 minutes a side until browned and pink inside. Rest for 5 minutes.
   - Boil the peas and mangetout for 2 minutes, then refresh in cold water.
   - Finely chop the mint and shallot and stir with the vinegar, honey and remaining oil and salt.
   - Toss the vegetables and lettuce leaves with half this sauce. Top with the thinly sliced lamb and the rest.

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Warm the oil with the curry powder and crushed garlic for 1 minute. Stir in the vinegar, tamarind and salt and cool.
   - Cube the lamb, coat in the marinade and chill for 1 hour. Soak the apricots in boiling water for 15 minutes.
-  - Cut the onion and pepper into squares and thread onto metal skewers with the lamb and apricots. Grill on high for 10-12 minutes, turning, until charred outside and just pink within.
+  - Cut the onion and pepper into squares and thread onto metal skewers with the lamb and apricots. Grill on high for 10–12 minutes, turning, until charred outside and just pink within.
   - Meanwhile, boil the bulgur for 10 minutes, drain and toss with the rocket. Rest the skewers on top.
 illustration: { layout: skewers, blended: [] }

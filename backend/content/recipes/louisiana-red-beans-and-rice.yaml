@@ -20,5 +20,5 @@ steps:
   - Dice the onion, peppers and celery and fry in the oil over a medium heat for 10 minutes until beginning to brown. Add the chopped garlic, paprika and thyme.
   - Tip in the rinsed beans, bay and 550 ml water. Simmer for 30 minutes, mashing a third of the beans against the pan to make a thick gravy.
   - Meanwhile, boil the rice for 25 minutes and drain.
-  - Season the beans with the pepper sauce, ladle beside the rice and top with the sliced spring onions.
+  - Remove the bay, season the beans with the pepper sauce, ladle beside the rice and top with the sliced spring onions.
 illustration: { layout: stew, blended: [tinned kidney beans (drained)] }

@@ -14,7 +14,7 @@ ingredients:
   black pepper: 0.25 tsp
 steps:
   - Heat the grill to medium-high. Mix the mustard, syrup and pepper and spread over the salmon on a lined tray.
-  - Grill for 8-10 minutes until the glaze is browned and the fish flakes.
+  - Grill for 8–10 minutes until the glaze is browned and the fish flakes.
   - Meanwhile, quarter the sprouts and fry in the oil over a medium-high heat for 5 minutes until charred. Add the beans and 4 tbsp water, cover and cook for 3 minutes until tender.
   - Toss with the vinegar and serve under the salmon.
 illustration: { layout: plate, blended: [] }

@@ -1,7 +1,7 @@
 title: Melon and strawberry granita
 mealType: snack
 cuisine: Italian
-prepMinutes: 190
+prepMinutes: 195
 servings: 2
 ingredients:
   melon: 280 g
@@ -11,6 +11,6 @@ ingredients:
   pumpkin seeds: 10 g
 steps:
   - Chop the ripe melon flesh, hull the strawberries and blend both with the lemon juice until smooth.
-  - Pour into a shallow tin and freeze for 1 hour. Scrape the icy edges into the middle with a fork, then repeat every 30 minutes for 2 hours, until it is all crystals.
+  - Pour into a shallow tin and freeze for 1 hour. Scrape the icy edges into the middle with a fork, then freeze for 2 hours more, scraping every half hour, until it is all crystals.
   - Toast the pumpkin seeds in a dry pan for 2 minutes and chop with the mint. Pile the granita into cold glasses and sprinkle over.
 illustration: { layout: yogurt_bowl, blended: [melon, strawberries] }

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Cut the beef into thick slabs, season with the salt and brown in the oil in a casserole over a high heat. Lift out.
   - Soften the finely diced onion, carrots and celery for 8 minutes. Add the wine, reduce by half, then add the tomatoes, beef and 200 ml water. Cover and simmer very gently for 2 hours until spoon-tender.
-  - Simmer the barley with the saffron in 600 ml water for 40 minutes until soft and golden.
+  - Meanwhile, simmer the barley with the saffron in 600 ml water for 40 minutes until soft and golden.
   - Finely chop the parsley, garlic and lemon zest together. Serve the beef on the barley, sprinkled with this gremolata.
 illustration: { layout: stew, blended: [tinned chopped tomatoes] }

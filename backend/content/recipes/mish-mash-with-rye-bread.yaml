@@ -16,6 +16,6 @@ ingredients:
 steps:
   - Dice the peppers and onion and fry in the oil over a medium-high heat for 7 minutes until soft.
   - Add the chopped tomatoes and paprika and cook for 5 minutes until the juices have almost gone.
-  - Lower the heat, pour in the lightly beaten eggs and crumble in the feta. Fold for 2-3 minutes until softly set.
+  - Lower the heat, pour in the lightly beaten eggs and crumble in the feta. Fold for 2–3 minutes until softly set.
   - Stir in the chopped parsley and serve with the toasted rye bread.
 illustration: { layout: scramble, blended: [egg] }

@@ -15,7 +15,7 @@ ingredients:
   quinoa: 80 g
 steps:
   - Heat the grill to medium-high. Rinse the quinoa, boil for 14 minutes and drain.
-  - Meanwhile, grate the ginger into the miso and mirin and spread over the cod. Grill on a lined tray for 8-10 minutes until caramelised in patches and flaking.
+  - Meanwhile, grate the ginger into the miso and mirin and spread over the cod. Grill on a lined tray for 8–10 minutes until caramelised in patches and flaking.
   - Boil the beans for 4 minutes and drain. Toast the sesame seeds in a dry pan until golden, grind coarsely and mix with the soy sauce and sesame oil.
   - Toss the beans in the dressing and serve with the cod and quinoa.
 illustration: { layout: plate, blended: [] }

@@ -20,5 +20,5 @@ steps:
   - Heat the oven to 190 °C (170 °C fan) and line a muffin tin with two cases per person.
   - Mash the banana and whisk in the eggs, yogurt and oil. Grate in the carrots and apple.
   - Mix the flour, baking powder, cinnamon, coconut, raisins and chopped walnuts, then fold into the wet mixture until just combined.
-  - Fill the cases and bake for 22 to 25 minutes, until a skewer comes out clean. Cool for 5 minutes on a rack.
+  - Fill the cases and bake for 22–25 minutes, until a skewer comes out clean. Cool for 5 minutes on a rack.
 illustration: { layout: muffins, blended: [wholemeal flour, egg, low-fat natural yogurt, banana] }

@@ -18,5 +18,5 @@ steps:
   - Soak the dal in cold water for 3 hours. Drain and blend with the garlic, most of the salt and 120 ml water to a slightly grainy batter.
   - Shred the mooli and toss with the gochugaru, vinegar, sesame oil and remaining salt.
   - Chop the beansprouts and spring onions and stir into the batter.
-  - Fry ladlefuls, 1 cm thick, in the rapeseed oil over a medium heat for 4-5 minutes a side until crisp and cooked through. Serve hot with the salad.
+  - Fry ladlefuls, 1 cm thick, in the rapeseed oil over a medium heat for 4–5 minutes a side until crisp and cooked through. Serve hot with the salad.
 illustration: { layout: pancakes, blended: [dried moong dal] }

@@ -16,7 +16,7 @@ ingredients:
   salt: 0.25 tsp
   millet: 55 g
 steps:
-  - Grind the pumpkin seeds finely and mix to a stiff paste with 4 tablespoons of water. Blend the pepper, tomatoes, onion and deseeded chilli.
+  - Grind the pumpkin seeds finely and mix to a stiff paste with 4 tbsp water. Blend the pepper, tomatoes, onion and deseeded chilli.
   - Quarter the mushrooms and brown in the oil over a high heat for 5 minutes. Add the blended sauce, paprika and salt and cook for 8 minutes.
   - Add 150 ml water and drop in teaspoons of the seed paste. Cover and simmer without stirring for 10 minutes until firm. Meanwhile, boil the millet for 15 minutes and drain.
   - Chop the spinach, fold in for 2 minutes and serve with the millet.

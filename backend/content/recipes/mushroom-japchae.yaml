@@ -18,7 +18,7 @@ ingredients:
   rapeseed oil: 2 tsp
   sesame seeds: 12 g
 steps:
-  - Boil the noodles for 4-5 minutes until springy, wilting the spinach with them at the end. Rinse, drain and snip into shorter lengths.
+  - Boil the noodles for 4–5 minutes until springy, wilting the spinach with them at the end. Rinse, drain and snip into shorter lengths.
   - Mix the soy sauce, maple syrup, sesame oil and crushed garlic and toss half with the noodles.
   - Stir-fry the finely sliced pepper, carrot and onion in half the rapeseed oil over a high heat for 3 minutes and add to the noodles.
   - Brown the sliced mushrooms in the rest for 5 minutes, add the remaining sauce, then toss everything with the sesame seeds.

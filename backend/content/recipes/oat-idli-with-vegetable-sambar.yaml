@@ -18,7 +18,7 @@ ingredients:
   bicarbonate of soda: 0.25 tsp
   salt: 0.125 tsp
 steps:
-  - Simmer the rinsed lentils, diced vegetables, curry powder, tamarind and salt in 500 ml water for 25 minutes, until soft.
+  - Simmer the rinsed lentils, diced carrot, beans and tomato, curry powder, tamarind and salt in 500 ml water for 25 minutes, until soft.
   - Meanwhile, grind the oats coarsely. Mix with the gram flour, lemon juice and 130 ml water and rest for 10 minutes.
   - Fold in the bicarbonate of soda, spoon into lightly oiled idli moulds or ramekins and steam for 12 minutes, until springy.
   - Pop the mustard seeds in the remaining oil, stir into the sambar and ladle around the idli.

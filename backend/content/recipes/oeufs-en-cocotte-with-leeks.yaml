@@ -15,6 +15,6 @@ ingredients:
 steps:
   - Heat the oven to 180 °C (160 °C fan). Slice the leeks thinly and sweat with the oil, salt and a splash of water, covered, for 10 minutes.
   - Stir in the chopped tarragon and divide between ramekins. Crack in the eggs and top with the crème fraîche and pepper.
-  - Stand in a tin, pour in boiling water to come halfway up and bake for 12 to 14 minutes, until the whites are set.
+  - Stand in a tin, pour in boiling water to come halfway up and bake for 12–14 minutes, until the whites are set.
   - Serve with fingers of the toasted bread.
 illustration: { layout: skillet_eggs, blended: [half-fat crème fraîche] }

@@ -15,7 +15,7 @@ ingredients:
   black pepper: 0.25 tsp
 steps:
   - Cut the potatoes into small dice and boil for 11 minutes, adding the finely shredded kale for the last 4.
-  - Meanwhile, season the salmon with half the salt. Fry skin down in the oil over a medium-high heat for 5 minutes, then turn and cook for 2-3 minutes until it flakes.
+  - Meanwhile, season the salmon with half the salt. Fry skin down in the oil over a medium-high heat for 5 minutes, then turn and cook for 2–3 minutes until it flakes.
   - Warm the sliced spring onions in the milk. Drain the potatoes and kale and mash with the oniony milk, pepper and remaining salt.
   - Top with the salmon and a squeeze of lemon.
 illustration: { layout: plate, blended: [potatoes] }

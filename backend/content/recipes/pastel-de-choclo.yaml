@@ -1,7 +1,7 @@
 title: Pastel de choclo
 mealType: dinner
 cuisine: Chilean
-prepMinutes: 65
+prepMinutes: 75
 servings: 4
 ingredients:
   lean beef mince: 400 g
@@ -18,7 +18,7 @@ ingredients:
   green beans: 400 g
 steps:
   - Heat the oven to 200 °C (180 °C fan). Boil the eggs for 9 minutes, peel and slice.
-  - Chop the onions and soften in the oil for 10 minutes. Add the mince, cumin, paprika and half the salt, brown for 6 minutes and moisten with 100 ml water.
+  - Meanwhile, chop the onions and soften in the oil over a medium heat for 10 minutes. Add the mince, cumin, paprika and half the salt, brown for 6 minutes and moisten with 100 ml water.
   - Thaw the sweetcorn in hot water, drain and blend with the milk, basil and remaining salt. Stir over a medium heat for 6 minutes until thick.
   - Layer the beef, eggs, olives and corn in a dish and bake for 30 minutes until well browned. Serve with the beans, boiled for 5 minutes.
 illustration: { layout: gratin, blended: [frozen sweetcorn, semi-skimmed milk] }

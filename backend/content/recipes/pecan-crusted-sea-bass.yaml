@@ -1,7 +1,7 @@
 title: Pecan-crusted sea bass
 mealType: dinner
 cuisine: American
-prepMinutes: 20
+prepMinutes: 25
 servings: 2
 ingredients:
   sea bass fillet: 260 g

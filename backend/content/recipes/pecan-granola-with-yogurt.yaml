@@ -13,7 +13,7 @@ ingredients:
   0% Greek yogurt: 750 g
   blueberries: 300 g
 steps:
-  - Heat the oven to 160 °C (140 °C fan). Stir the flaxseed, syrup, oil and cinnamon with 4 tablespoons of warm water and leave for 3 minutes.
+  - Heat the oven to 160 °C (140 °C fan). Stir the flaxseed, syrup, oil and cinnamon with 4 tbsp warm water and leave for 3 minutes.
   - Mix in the oats and roughly chopped pecans, squeezing to form clumps. Spread on a lined tray.
   - Bake for 30 minutes, turning once, until golden. Leave to cool and crisp.
   - Serve over the yogurt with the blueberries. Spare granola keeps for two weeks in an airtight jar.

@@ -20,5 +20,5 @@ steps:
   - Cube the pork and toss with the paprika and crushed garlic. Brown in half the oil in a lidded pan over a medium-high heat, then lift out.
   - Soften the sliced onions and peppers in the remaining oil for 7 minutes. Add the wine, tomatoes, bay and thinly sliced potatoes, cover and simmer for 20 minutes.
   - Scrub the mussels, discarding any that stay open when tapped. Add with the pork, cover tightly and cook for 6 minutes until the meat is cooked through.
-  - Discard any closed shells and scatter with the chopped coriander.
+  - Discard the bay and any closed shells and scatter with the chopped coriander.
 illustration: { layout: stew, blended: [tinned chopped tomatoes] }

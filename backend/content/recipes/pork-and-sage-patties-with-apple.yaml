@@ -16,7 +16,7 @@ ingredients:
   black pepper: 0.5 tsp
 steps:
   - Grate the shallot and a quarter of the apple. Knead into the pork with the oats, sage, crushed fennel seeds, salt and pepper, then shape into small, flat patties.
-  - Fry in two-thirds of the oil over a medium heat for 4 to 5 minutes a side, until no pink remains. Keep warm.
+  - Fry in two-thirds of the oil over a medium heat for 4–5 minutes a side, until no pink remains. Keep warm.
   - Core the remaining apple, cut into wedges and fry in the rest of the oil for 4 minutes, until golden.
   - Serve together, with the watercress.
 illustration: { layout: patties, blended: [lean pork mince, gluten-free oats] }

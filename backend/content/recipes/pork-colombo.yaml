@@ -22,5 +22,5 @@ steps:
   - Cube the pork and toss with the crushed garlic, salt and half the lime juice. Leave for 15 minutes.
   - Brown it in the oil over a medium-high heat for 5 minutes. Add the chopped onion and mustard seeds for 4 minutes, then the curry powder, allspice and thyme.
   - Cut the aubergine and potatoes into chunks and add with the whole chilli and 350 ml water. Cover and simmer gently for 25 minutes.
-  - Add the thickly sliced courgette and cook uncovered for 12 minutes until everything is tender. Remove the chilli and add the remaining lime juice.
+  - Add the thickly sliced courgette and cook uncovered for 12 minutes until everything is tender and cooked through. Remove the chilli and add the remaining lime juice.
 illustration: { layout: stew, blended: [] }

@@ -21,6 +21,6 @@ ingredients:
 steps:
   - Grill the halved, deseeded peppers and jalapeños, quartered onion and garlic under a high heat for 12 minutes, until charred. Toast the seeds in a dry pan.
   - Blend them all with the coriander, oregano and stock.
-  - Cube the pork and brown in the oil for 5 minutes. Add the green sauce and 600 ml water and simmer gently for 20 minutes, until tender.
+  - Cube the pork and brown in the oil for 5 minutes. Add the green sauce and 600 ml water and simmer gently for 20 minutes, until the pork is tender and cooked through.
   - Add the sweetcorn and beans for 8 minutes. Serve with the sliced radishes on top and the limes squeezed over.
 illustration: { layout: soup, blended: [green pepper, pumpkin seeds, fresh coriander] }

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Whisk the tahini, soy sauce, vinegar and mirin with 2 tbsp water. Slice the pork as thinly as possible and beat it flatter still.
   - Boil the okra with the sliced ginger for 2 minutes. Lift out, cool and halve.
-  - Lower the heat to a bare simmer. Swish in the pork a few slices at a time for 1-2 minutes until no pink remains, then drain and cool slightly.
+  - Lower the heat to a bare simmer. Swish in the pork a few slices at a time for 1–2 minutes until no pink remains, then drain and cool slightly.
   - Drape over the torn lettuce, okra, tomato wedges and sliced cucumber and pour on the dressing.
 illustration: { layout: salad, blended: [tahini] }

@@ -20,5 +20,5 @@ steps:
   - Put the beef, in large pieces, in a deep pan with 2 litres cold water. Bring slowly to a simmer and skim well.
   - Char the halved onion in a dry pan and add with the bay, thyme and salt. Cook at the barest bubble for 2 hours.
   - Add the halved carrots, turnips and potatoes and the leeks in long lengths. Simmer for 25 minutes, then add the cabbage in wedges for 10 more.
-  - Slice the meat and serve in bowls with the vegetables and broth, with the mustard and gherkins on the side.
+  - Remove the bay, slice the meat and serve in bowls with the vegetables and broth, with the mustard and gherkins on the side.
 illustration: { layout: stew, blended: [] }

@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Brown the chicken in the oil in a wide casserole over a medium-high heat for 4 minutes a side. Lift out.
   - Slice the peppers, onions and garlic and cook over a medium heat for 12 minutes until limp. Stir in the shredded ham, paprika and cayenne.
-  - Add the wine, let it bubble, then add the tomatoes and chicken. Simmer, half covered, for 30 minutes until the sauce is thick and the meat tender.
+  - Add the wine, let it bubble, then add the tomatoes and chicken. Simmer, half covered, for 30 minutes until the sauce is thick and the chicken cooked through.
   - Meanwhile, boil the rice for 25 minutes, drain and serve with the chicken.
 illustration: { layout: stew, blended: [tinned chopped tomatoes] }

@@ -15,7 +15,7 @@ ingredients:
   lemon: 0.5
   cayenne pepper: 0.125 tsp
 steps:
-  - Simmer the prawns for 2-3 minutes until pink and opaque. Cool in cold water, pat dry and halve any large ones.
+  - Simmer the prawns for 2–3 minutes until pink and opaque. Cool in cold water, pat dry and halve any large ones.
   - Stir the mayonnaise, yogurt, tomato purée and cayenne with half the lemon juice, then fold in the prawns.
   - Mash the avocado with the remaining juice and spread it over half the bread.
   - Top with shredded lettuce and the prawns, close and halve. Serve with the cucumber, cut into batons.

@@ -19,7 +19,7 @@ ingredients:
   lime: 1
   rapeseed oil: 1 tbsp
 steps:
-  - Boil the noodles for 3 minutes and rinse. Mix the tamarind, fish sauce, sugar and 3 tablespoons of water. Shred the cabbage and spring onions and chop the garlic and peanuts.
+  - Boil the noodles for 3 minutes and rinse. Mix the tamarind, fish sauce, sugar and 3 tbsp water. Shred the cabbage and spring onions and chop the garlic and peanuts.
   - Stir-fry the cabbage and garlic in the oil over a high heat for 2 minutes, then the prawns for 2 minutes until pink.
   - Push aside, crack in the egg and scramble until set.
   - Add the noodles, sauce, beansprouts and spring onions and toss for 2 minutes until piping hot. Top with the peanuts, chilli flakes and a squeeze of lime.

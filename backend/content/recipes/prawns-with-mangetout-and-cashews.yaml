@@ -19,5 +19,5 @@ steps:
   - Boil the noodles for 5 minutes and drain. Slice the spring onions, ginger and garlic. Pat the prawns dry and toss with the cornflour.
   - Warm the oil in a wok over a medium heat and fry the cashews for 1 minute until golden. Scoop them out.
   - Turn the heat to high and stir-fry the mangetout, ginger and garlic for 1 minute, then the prawns for 3 minutes until pink throughout.
-  - Splash in the wine, soy sauce and 3 tablespoons of water. Toss with the cashews and spring onions and pile onto the noodles.
+  - Splash in the wine, soy sauce and 3 tbsp water. Toss with the cashews and spring onions and pile onto the noodles.
 illustration: { layout: stir_fry, blended: [] }

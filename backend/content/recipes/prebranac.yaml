@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Slice the onions thinly and cook in the oil over a medium-low heat for 25 minutes until meltingly soft. Stir in the chopped garlic, both paprikas and the pepper.
   - Heat the oven to 190 °C (170 °C fan). Layer the rinsed beans and onions in an earthenware dish, tucking in the bay.
-  - Add water to come just below the top layer and bake for 45 minutes until a brown crust forms.
+  - Add water to come just below the top layer and bake for 45 minutes until a brown crust forms. Pick out the bay.
   - Shred the cabbage finely, knead with the salt and vinegar and serve on the side.
 illustration: { layout: gratin, blended: [] }

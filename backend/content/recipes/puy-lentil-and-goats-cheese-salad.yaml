@@ -1,7 +1,7 @@
 title: Puy lentil and goat's cheese salad
 mealType: lunch
 cuisine: French
-prepMinutes: 12
+prepMinutes: 15
 servings: 2
 ingredients:
   tinned green lentils (drained): 300 g

@@ -17,7 +17,7 @@ ingredients:
   salt: 0.375 tsp
 steps:
   - Heat the oven to 200 °C (180 °C fan). Halve and deseed small squashes, score the flesh and rub with half the oil. Roast cut side down for 40 minutes until tender.
-  - Meanwhile, boil the rinsed quinoa for 14 minutes and drain. Soften the diced onion and celery in the remaining oil, then add the sage and shredded kale for 4 minutes.
+  - Meanwhile, boil the rinsed quinoa for 14 minutes and drain. Soften the diced onion and celery in the remaining oil over a medium heat for 5 minutes, then add the sage and shredded kale for 4 minutes.
   - Scoop out some squash to widen the hollows and mix it with the quinoa, vegetables, chopped pecans, vinegar and salt.
   - Pile back in, dot with the cheese and bake for 12 minutes.
 illustration: { layout: stuffed, blended: [] }

@@ -1,7 +1,7 @@
 title: Rajma
 mealType: dinner
 cuisine: Indian
-prepMinutes: 40
+prepMinutes: 45
 servings: 2
 ingredients:
   tinned kidney beans (drained): 350 g

@@ -18,7 +18,7 @@ ingredients:
   salt: 0.5 tsp
 steps:
   - Simmer the rinsed lentils in 400 ml water for 15 minutes, until collapsed but still wet. Stir in the bulgur, cover and leave off the heat for 20 minutes.
-  - Meanwhile, finely chop the onion and soften it in the oil for 8 minutes. Add the tomato purée, cumin and chilli and fry for 1 minute.
+  - Meanwhile, finely chop the onion and soften it in the oil over a medium heat for 8 minutes. Add the tomato purée, cumin and chilli and fry for 1 minute.
   - Knead everything together with the salt and finely chopped spring onions and parsley.
   - Squeeze into ovals, set in the lettuce leaves and squeeze over the lemon.
 illustration: { layout: lettuce_cups, blended: [dried red lentils, bulgur wheat] }

@@ -16,6 +16,6 @@ ingredients:
 steps:
   - Whisk the flour and salt with 350 ml water until smooth. Rest for 1 hour, then skim off the foam.
   - Heat the oven to 240 °C (220 °C fan) with a large ovenproof frying pan inside. Swirl most of the oil into the hot pan and pour in the stirred batter.
-  - Scatter with the finely sliced onion, rosemary leaves and pepper. Bake for 22-25 minutes until set and crisp-edged.
+  - Scatter with the finely sliced onion, rosemary leaves and pepper. Bake for 22–25 minutes until set and crisp-edged.
   - Dress the sliced chicory and halved tomatoes with the vinegar and remaining oil. Serve with warm wedges.
 illustration: { layout: flatbread, blended: [gram flour] }

@@ -17,5 +17,5 @@ steps:
   - Heat the oven to 200 °C (180 °C fan). Peel and cube the pumpkin and cut the onion into wedges. Toss with the oil and thyme leaves in a lined baking dish and roast for 22 minutes.
   - Wilt the spinach with boiling water, squeeze dry and tuck in with the rinsed chickpeas.
   - Beat the eggs with the pepper and 2 tbsp water, pour over and crumble on the feta.
-  - Bake for 15-18 minutes until puffed and set in the centre.
+  - Bake for 15–18 minutes until puffed and set in the centre.
 illustration: { layout: omelette, blended: [egg] }

@@ -1,7 +1,7 @@
 title: Sabich
 mealType: lunch
 cuisine: Middle Eastern
-prepMinutes: 35
+prepMinutes: 40
 servings: 2
 ingredients:
   wholemeal pitta: 2
@@ -18,7 +18,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Heat the oven to 220 °C (200 °C fan). Slice the aubergine into 1 cm rounds, brush with the oil, sprinkle with the salt and roast for 25 minutes until soft and brown.
-  - Boil the eggs for 9 minutes, then peel and slice. Finely chop the tomato, cucumber and parsley.
+  - Meanwhile, boil the eggs for 9 minutes, then peel and slice. Finely chop the tomato, cucumber and parsley.
   - Mash the mango with the curry powder and half the lemon juice. Loosen the tahini with the remaining juice and a little water.
   - Layer everything inside the warmed pittas, adding both sauces as you go.
 illustration: { layout: sandwich, blended: [tahini] }

@@ -17,7 +17,7 @@ ingredients:
   fresh ginger: 15 g
 steps:
   - Simmer the rice for 28 minutes until tender. Meanwhile, shave the ginger and carrots into ribbons and steep in the vinegar and mirin.
-  - Brush the salmon with a little of the soy sauce and grill under a high heat for 7-8 minutes until opaque.
+  - Brush the salmon with a little of the soy sauce and grill under a high heat for 7–8 minutes until opaque.
   - Drain the rice, stir in the pickling liquid and fan briefly to cool.
   - Top with the flaked salmon, pickles, sliced avocado and cucumber, torn nori and sesame seeds. Sprinkle with the remaining soy sauce.
 illustration: { layout: grain_bowl, blended: [] }

@@ -1,7 +1,7 @@
 title: Salmon en papillote with fennel
 mealType: dinner
 cuisine: French
-prepMinutes: 20
+prepMinutes: 25
 servings: 2
 ingredients:
   salmon fillet: 240 g

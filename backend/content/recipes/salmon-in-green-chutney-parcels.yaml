@@ -1,7 +1,7 @@
 title: Salmon in green chutney parcels
 mealType: dinner
 cuisine: Indian
-prepMinutes: 20
+prepMinutes: 25
 servings: 2
 ingredients:
   salmon fillet: 240 g

@@ -14,7 +14,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Slash the mackerel skin, sprinkle with the salt and leave for 8 minutes while the grill heats to high. Boil the bulgur for 10 minutes and drain.
-  - Pat the fish dry and grill skin-side up for 6-7 minutes until blistered and opaque throughout.
+  - Pat the fish dry and grill skin-side up for 6–7 minutes until blistered and opaque throughout.
   - Meanwhile, wilt the spinach in a covered pan, squeeze into a log, slice and sprinkle with the sesame seeds. Peel and finely grate the mooli and drain lightly.
   - Serve the fish with the bulgur, spinach, lemon and a mound of mooli doused in the soy sauce.
 illustration: { layout: plate, blended: [] }

@@ -18,7 +18,7 @@ ingredients:
   nori sheet: 1
 steps:
   - Boil the rice for 25 minutes until tender, adding the edamame for the last 4. Drain and stir in the vinegar.
-  - Brush the tuna with half the oil and sear in a very hot pan for 1-2 minutes a side, or longer to cook it through.
+  - Meanwhile, brush the tuna with half the oil and sear in a very hot pan for 1–2 minutes a side, or longer to cook it through.
   - Cube it and toss with the soy sauce, grated ginger, sliced spring onions and remaining oil.
   - Spoon over the rice with the sliced avocado, cucumber and radishes. Snip the nori on top.
 illustration: { layout: grain_bowl, blended: [] }

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Heat the oven to 170 °C (150 °C fan) and line a small loaf tin.
   - Beat the eggs with the salt and 120 ml water. Stir in all the seeds, the oats and the roughly chopped almonds and leave for 10 minutes.
-  - Pack into the tin and bake for 55 minutes, until firm and brown. Cool for an hour before slicing thinly.
+  - Pack into the tin and bake for 55 minutes, until firm and brown. Cool for 1 hour before slicing thinly.
   - Spread with the quark and top with sliced cucumber and dill. The loaf keeps for four days in the fridge.
 illustration: { layout: toast, blended: [quark] }

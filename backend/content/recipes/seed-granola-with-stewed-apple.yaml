@@ -14,7 +14,7 @@ ingredients:
   ground ginger: 1 tsp
   ground cloves: 0.125 tsp
 steps:
-  - Heat the oven to 170 °C (150 °C fan). Loosen the tahini with the syrup, ginger and 2 tablespoons of hot water, then rub through the oats and seeds.
+  - Heat the oven to 170 °C (150 °C fan). Loosen the tahini with the syrup, ginger and 2 tbsp hot water, then rub through the oats and seeds.
   - Spread on a lined tray and bake for 22 minutes, stirring once, until golden. Cool to crisp.
   - Meanwhile, core and chop the apples. Stew, covered, with the cloves and 100 ml water over a low heat for 15 minutes, until collapsing.
   - Serve the apple warm or cold under the granola.

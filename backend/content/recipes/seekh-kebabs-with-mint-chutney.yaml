@@ -18,7 +18,7 @@ ingredients:
   wholemeal chapati: 2
 steps:
   - Heat the grill to high. Pulse the chickpeas, ginger, half the onion and half the chillies until fine, then knead with the lamb, garam masala and salt.
-  - Squeeze along flat metal skewers in slim sausages. Grill for 9-10 minutes, turning, until browned and cooked through.
+  - Squeeze along flat metal skewers in slim sausages. Grill for 9–10 minutes, turning, until browned and cooked through.
   - Meanwhile, blend the mint leaves, coriander, remaining chilli and lemon juice with the yogurt. Slice the remaining onion into fine rings.
   - Slide the kebabs onto the warmed chapatis and top with the chutney and onion.
 illustration: { layout: skewers, blended: [lean lamb mince, tinned chickpeas (drained)] }

@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Slice the onion and peppers and fry in the oil over a medium heat for 8 minutes, until soft.
   - Stir in the crushed garlic, harissa, cumin and caraway for a minute. Add the tomatoes and salt and simmer for 10 minutes, until a spoon leaves a trail.
-  - Make wells and crack in the eggs. Cover and cook gently for 5 to 6 minutes, until the whites are set.
+  - Make wells and crack in the eggs. Cover and cook gently for 5–6 minutes, until the whites are set.
   - Scatter with torn coriander.
 illustration: { layout: skillet_eggs, blended: [tinned chopped tomatoes] }

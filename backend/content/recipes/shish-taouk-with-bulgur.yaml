@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Mix the yogurt, crushed garlic, lemon juice and salt and set half aside as a sauce. Stir the purée and baharat into the rest, add the cubed chicken and chill for 30 minutes.
   - Heat the grill to high. Thread the chicken on to metal skewers with squares of pepper and onion and brush with half the oil.
-  - Grill for 12-14 minutes, turning, until charred and cooked through.
+  - Grill for 12–14 minutes, turning, until charred and cooked through.
   - Meanwhile, boil the bulgur for 12 minutes, drain and toss with the chopped parsley and remaining oil. Serve with the skewers and sauce.
 illustration: { layout: skewers, blended: [] }

@@ -18,7 +18,7 @@ ingredients:
   rice vinegar: 1 tbsp
   rapeseed oil: 2 tsp
 steps:
-  - Slice the garlic and ginger and fry gently in the oil for 2 minutes. Stir in the black bean sauce, gochugaru and star anise until fragrant, add 800 ml water and simmer for 10 minutes.
+  - Slice the garlic and ginger and fry gently in the oil for 2 minutes. Stir in the black bean sauce, gochugaru and star anise until fragrant, add 800 ml water and simmer for 10 minutes. Remove the star anise.
   - Slice the sweet potatoes and tofu, tear the mushrooms and Chinese leaf and cut the broccoli into florets.
   - Simmer the sweet potatoes in the broth for 6 minutes, then the tofu, mushrooms and broccoli for 4, and finally the leaves for 2.
   - Whisk the tahini with the vinegar and a spoonful of broth for dipping, and bring the pot to the table.

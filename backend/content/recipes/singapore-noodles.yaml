@@ -20,5 +20,5 @@ steps:
   - Boil the noodles for 4 minutes until barely tender, then rinse and drain. Finely slice the pepper, mangetout, onion and ginger.
   - Stir-fry the prawns in half the oil over a high heat for 2 minutes until pink. Add the beaten egg, scramble and tip out.
   - Fry the sliced vegetables and ginger in the remaining oil for 2 minutes, then the curry powder and beansprouts for 1.
-  - Return everything with the noodles, soy sauce and wine and toss for 2 minutes until evenly yellow.
+  - Return everything with the noodles, soy sauce and wine and toss for 2 minutes until piping hot and evenly yellow.
 illustration: { layout: noodles, blended: [] }

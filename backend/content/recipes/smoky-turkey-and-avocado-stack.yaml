@@ -16,7 +16,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Slice the turkey into thin strips like rashers and flatten with a rolling pin. Rub with the oil, paprika, garlic granules and salt.
-  - Fry in a non-stick pan over a medium-high heat for 2 to 3 minutes a side, until browned and white throughout.
+  - Fry in a non-stick pan over a medium-high heat for 2–3 minutes a side, until browned and white throughout.
   - Toast the bread and crush the avocado with the lime juice.
   - Stack the avocado, thick slices of tomato, turkey and rocket on the toast.
 illustration: { layout: toast, blended: [avocado] }

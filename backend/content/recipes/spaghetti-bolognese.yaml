@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Chop the onion, carrots, celery and garlic very finely and soften in the oil over a medium heat for 8 minutes.
   - Raise the heat, add the mince and brown well. Stir in the purée, then the wine, and let it boil away.
-  - Add the tomatoes, bay and salt. Simmer, half covered, for 35 minutes until thick.
+  - Add the tomatoes, bay and salt. Simmer, half covered, for 35 minutes until thick, then remove the bay.
   - Boil the spaghetti for 10 minutes until just firm. Toss with the sauce and a splash of cooking water, and grate over the Parmesan.
 illustration: { layout: noodles, blended: [tinned chopped tomatoes] }

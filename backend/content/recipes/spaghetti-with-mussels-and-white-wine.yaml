@@ -13,7 +13,7 @@ ingredients:
   fresh parsley: 20 g
   olive oil: 5 tsp
 steps:
-  - Boil the spaghetti for 9 minutes, leaving it slightly underdone. Meanwhile, scrub and debeard the mussels, discarding any that do not close when tapped.
+  - Boil the spaghetti for 9 minutes, leaving it slightly underdone. Meanwhile, scrub and debeard the mussels, discarding any that stay open when tapped.
   - Sizzle the sliced garlic and chilli in the oil in a wide pan over a medium heat. Add the halved tomatoes and cook for 2 minutes.
   - Add the wine and mussels, cover and cook over a high heat for 4 minutes. Discard any that stay shut.
   - Toss in the drained pasta and chopped parsley for a minute, until it drinks up the juices.

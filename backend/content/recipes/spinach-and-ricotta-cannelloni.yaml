@@ -16,7 +16,7 @@ ingredients:
   olive oil: 1 tbsp
   salt: 0.25 tsp
 steps:
-  - Heat the oven to 190 °C (170 °C fan). Fry the sliced garlic in the oil for a minute, add the passata and simmer for 8 minutes.
+  - Heat the oven to 190 °C (170 °C fan). Fry the sliced garlic in the oil over a medium heat for a minute, add the passata and simmer for 8 minutes.
   - Thaw the spinach in a pan, squeeze dry and chop. Beat with the ricotta, egg, nutmeg, lemon zest and salt.
   - Boil the lasagne sheets for 4 minutes until pliable and cool in cold water. Roll each around a line of filling.
   - Lay seam down on half the sauce in a baking dish. Cover with the rest and the torn mozzarella and bake for 30 minutes until bubbling.

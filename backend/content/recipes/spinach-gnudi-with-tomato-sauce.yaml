@@ -19,5 +19,5 @@ steps:
   - Wilt the spinach, cool, wring completely dry and chop finely. Mix with the drained ricotta, egg, yeast, nutmeg, salt and two-thirds of the flour.
   - Shape into walnut-sized balls, roll in the remaining flour and chill for 20 minutes.
   - Sizzle the sliced garlic in the oil over a medium heat, add the passata and simmer for 10 minutes.
-  - Poach the gnudi in barely simmering water for 4-5 minutes until they float and feel firm. Lift on to the sauce and top with the basil.
+  - Poach the gnudi in barely simmering water for 4–5 minutes until they float and feel firm. Lift on to the sauce and top with the basil.
 illustration: { layout: meatballs, blended: [ricotta, spinach, passata] }

@@ -14,7 +14,7 @@ ingredients:
   salt: 0.125 tsp
   black pepper: 0.5 tsp
 steps:
-  - Pat the steak dry and rub with the salt, pepper and half the oil. Sear in a very hot pan for 2 to 3 minutes a side for medium, then rest on a warm plate.
+  - Pat the steak dry and rub with the salt, pepper and half the oil. Sear in a very hot pan for 2–3 minutes a side for medium, then rest on a warm plate.
   - Add the tomatoes, rinsed beans and paprika to the pan with a splash of water and cook for 4 minutes, until the tomatoes split.
   - Fry the eggs in the remaining oil over a medium heat for 3 minutes.
   - Slice the steak and serve everything with the rocket.

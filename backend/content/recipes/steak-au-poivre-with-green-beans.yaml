@@ -16,7 +16,7 @@ ingredients:
   salt: 0.125 tsp
 steps:
   - Halve the potatoes and boil for 13 minutes, adding the trimmed beans for the last 5.
-  - Meanwhile, crush the pepper coarsely and press it on to the steak with the salt. Sear in the oil over a high heat for 2-3 minutes a side for medium-rare, then rest on a warm plate.
+  - Meanwhile, crush the pepper coarsely and press it on to the steak with the salt. Sear in the oil over a high heat for 2–3 minutes a side for medium-rare, then rest on a warm plate.
   - Lower the heat and soften the finely chopped shallots for 2 minutes. Add the stock, boil until halved and stir in the crème fraîche, mustard and resting juices.
   - Pour over the steak and serve with the drained vegetables.
 illustration: { layout: plate, blended: [half-fat crème fraîche] }

@@ -16,7 +16,7 @@ ingredients:
   toasted sesame oil: 1 tsp
 steps:
   - Shred the ginger, spring onions and chilli very finely. Lay the sea bass on a heatproof plate with the wine and half the ginger.
-  - Steam, covered, over boiling water for 6-7 minutes until the flesh is opaque and flakes.
-  - Meanwhile, cut the broccoli into long florets and boil with the noodles for 4-5 minutes. Drain and toss with the sesame oil.
+  - Steam, covered, over boiling water for 6–7 minutes until the flesh is opaque and flakes.
+  - Meanwhile, cut the broccoli into long florets and boil with the noodles for 4–5 minutes. Drain and toss with the sesame oil.
   - Heap the spring onions, chilli and remaining ginger on the fish. Heat the rapeseed oil until shimmering, pour it carefully over, then add the soy sauce. Serve with the noodles.
 illustration: { layout: plate, blended: [] }

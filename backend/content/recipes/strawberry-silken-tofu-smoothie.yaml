@@ -12,7 +12,7 @@ ingredients:
   chia seeds: 15 g
   vanilla extract: 1 tsp
 steps:
-  - Chop the dates and soak them in 3 tablespoons of boiling water for 5 minutes.
+  - Chop the dates and soak them in 3 tbsp boiling water for 5 minutes.
   - Hull and halve the strawberries and drain the tofu.
   - Blend the dates and their water with the oats, chia seeds and soya milk for 30 seconds.
   - Add the strawberries, tofu and vanilla and blend on high for another minute, until silky. Serve cold, in tall glasses.

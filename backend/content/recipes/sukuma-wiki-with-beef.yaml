@@ -16,7 +16,7 @@ ingredients:
   salt: 0.25 tsp
   polenta: 65 g
 steps:
-  - Chop the onion, garlic and chilli. Fry with the mince in the oil over a high heat for 6 minutes until browned.
+  - Chop the onion, garlic and chilli. Fry with the mince in the oil over a high heat for 6 minutes until no pink remains.
   - Meanwhile, roll up the greens and shred finely, and chop the tomatoes.
   - Stir the cumin, coriander, salt and tomatoes into the beef for 2 minutes. Add the greens and toss for 5 minutes until tender but still bright.
   - While they cook, whisk quick-cook polenta into 260 ml boiling water and beat over a low heat for 4 minutes until stiff. Serve in a mound beside the greens.

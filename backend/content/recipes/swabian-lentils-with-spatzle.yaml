@@ -18,8 +18,8 @@ ingredients:
   rapeseed oil: 2 tbsp
   salt: 0.25 tsp
 steps:
-  - Dice the onion, carrots and celeriac finely and brown lightly in the oil over a medium heat for 8 minutes. Add the lentils, bay, stock and 400 ml water and simmer for 35 minutes until tender.
-  - Beat the flour, eggs, nutmeg, salt and about 90 ml water to a thick, stretchy batter. Rest for 15 minutes.
+  - Dice the onion, carrots and celeriac finely and brown lightly in the oil over a medium heat for 8 minutes. Add the rinsed lentils, bay, stock and 400 ml water and simmer for 35 minutes until tender.
+  - Meanwhile, beat the flour, eggs, nutmeg, salt and about 90 ml water to a thick, stretchy batter. Rest for 15 minutes.
   - Push it through a large-holed colander into simmering water. Cook for 2 minutes until the spätzle float, then drain.
-  - Sharpen the lentils with the vinegar, ladle over the spätzle and top with snipped chives.
+  - Remove the bay, sharpen the lentils with the vinegar, ladle over the spätzle and top with snipped chives.
 illustration: { layout: stew, blended: [] }

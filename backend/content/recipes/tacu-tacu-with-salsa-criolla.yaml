@@ -20,5 +20,5 @@ steps:
   - Rinse the quinoa, boil for 12 minutes and drain very well.
   - Meanwhile, finely slice the onion, tomato and chilli. Toss two-thirds of the onion with the tomato, chilli, chopped coriander, lime juice and salt.
   - Fry the remaining onion, crushed garlic, cumin and turmeric in half the oil for 3 minutes. Add the beans and mash over the heat until stiff.
-  - Mix in the quinoa and press into oval cakes. Fry in the remaining oil over a high heat for 2-3 minutes a side until crusty, and top with the salsa.
+  - Mix in the quinoa and press into oval cakes. Fry in the remaining oil over a high heat for 2–3 minutes a side until crusty, and top with the salsa.
 illustration: { layout: patties, blended: [tinned pinto beans (drained), quinoa] }

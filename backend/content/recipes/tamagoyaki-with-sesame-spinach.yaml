@@ -12,7 +12,7 @@ ingredients:
   rapeseed oil: 2 tsp
 steps:
   - Blanch the spinach for 30 seconds, cool, squeeze dry and chop. Toast and crush the sesame seeds and toss with the spinach and half the tamari and mirin.
-  - Beat the eggs with the remaining tamari and mirin and 3 tablespoons of water.
+  - Beat the eggs with the remaining tamari and mirin and 3 tbsp water.
   - Oil a small pan over a medium heat. Add a thin layer of egg and roll it up when nearly set. Keep oiling, pouring and rolling around the first roll.
   - Rest for 2 minutes, slice thickly and serve with the spinach.
 illustration: { layout: plate, blended: [egg] }

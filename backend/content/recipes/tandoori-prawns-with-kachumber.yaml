@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Mix the yogurt, spices, oil, grated ginger and garlic with half the lemon juice. Dry the prawns, stir them in and leave for 8 minutes.
   - Heat the grill to high. Dice the tomatoes, cucumber and onion and season with the salt and remaining juice.
-  - Thread the prawns on to metal skewers and grill for 2-3 minutes a side until opaque and scorched at the tips.
+  - Thread the prawns on to metal skewers and grill for 2–3 minutes a side until opaque and scorched at the tips.
   - Serve with the kachumber and warmed chapatis.
 illustration: { layout: skewers, blended: [low-fat Greek yogurt] }

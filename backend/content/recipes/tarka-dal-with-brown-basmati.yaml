@@ -16,8 +16,8 @@ ingredients:
   chilli flakes: 0.5 tsp
   salt: 0.25 tsp
 steps:
-  - Rinse the lentils and simmer with the turmeric and 500 ml water for 20 minutes, skimming, until collapsed. Boil the rice separately for 25 minutes and drain.
-  - Thinly slice the onion and garlic and chop the tomato. Heat the oil over a medium heat, let the cumin crackle, then fry the onion for 7 minutes.
+  - Rinse the lentils and simmer with the turmeric and 500 ml water for 20 minutes, skimming, until collapsed. Boil the rice in a second pan for 25 minutes and drain.
+  - Meanwhile, thinly slice the onion and garlic and chop the tomato. Heat the oil over a medium heat, let the cumin crackle, then fry the onion for 7 minutes.
   - Add the garlic and chilli flakes and cook until golden, then the tomato for 2 minutes.
   - Whisk the lentils smooth, wilt in the spinach and add the salt. Pour the sizzling tarka on top and serve with the rice.
 illustration: { layout: stew, blended: [dried red lentils] }

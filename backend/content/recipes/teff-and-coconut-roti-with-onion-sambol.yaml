@@ -18,5 +18,5 @@ steps:
   - Mix both flours with the coconut, very finely shredded kale and half the salt. Work in about 100 ml hot water to make a soft dough and rest for 10 minutes.
   - Pound the chopped onion with the chilli flakes and remaining salt, then add the diced tomato and lime juice.
   - Pat the dough into rounds 5 mm thick on baking paper.
-  - Cook in the oil over a medium heat for 3 to 4 minutes a side, until firm, and serve with the sambol.
+  - Cook in the oil over a medium heat for 3–4 minutes a side, until firm, and serve with the sambol.
 illustration: { layout: flatbread, blended: [teff flour, gram flour, desiccated coconut] }

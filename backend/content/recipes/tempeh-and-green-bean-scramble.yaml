@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Crumble the tempeh and fry in the oil over a medium-high heat for 5 minutes, until golden.
   - Add the sliced shallots, garlic and chilli with the coriander and stir for 2 minutes.
-  - Cut the beans into 1 cm pieces and add with the chopped tomato and 5 tablespoons of water. Cover and cook for 5 minutes, until just tender.
+  - Cut the beans into 1 cm pieces and add with the chopped tomato and 5 tbsp water. Cover and cook for 5 minutes, until just tender.
   - Uncover, toss with the tamari until dry and finish with the lime juice.
 illustration: { layout: scramble, blended: [tempeh] }

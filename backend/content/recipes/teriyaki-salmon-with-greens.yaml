@@ -15,7 +15,7 @@ ingredients:
   sesame seeds: 5 g
   rapeseed oil: 1 tsp
 steps:
-  - Grate the ginger and mix with the soy sauce, mirin, honey and 2 tablespoons of water.
+  - Grate the ginger and mix with the soy sauce, mirin, honey and 2 tbsp water.
   - Fry the salmon skin-side down in the oil over a medium-high heat for 4 minutes, then turn for 2. Pour in the sauce and spoon it over for 2 minutes until the fish is lacquered and flakes.
   - Meanwhile, cut the broccoli into florets and halve the pak choi. Boil the noodles for 5 minutes, adding the broccoli after 1 minute and the pak choi after 3.
   - Drain, top with the salmon and its glaze and sprinkle with the sesame seeds.

@@ -18,7 +18,7 @@ ingredients:
   soft brown sugar: 1 tsp
   rapeseed oil: 1 tsp
 steps:
-  - Oil the steak and griddle over a high heat for 2-3 minutes a side. Rest for 5 minutes.
+  - Oil the steak and griddle over a high heat for 2–3 minutes a side. Rest for 5 minutes.
   - Pound the chilli with the sugar, then stir in the lime juice and fish sauce.
   - Halve the tomatoes and thinly slice the cucumber, mangetout and shallots.
   - Carve the beef across the grain and toss with its juices, the dressing, vegetables and whole herb leaves. Finish with the crushed peanuts.

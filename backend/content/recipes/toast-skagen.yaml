@@ -16,7 +16,7 @@ ingredients:
   Little Gem lettuce: 2
   rapeseed oil: 2 tsp
 steps:
-  - Drop the prawns into simmering water for 2-3 minutes until pink right through. Chill in cold water, dry and chop roughly.
+  - Drop the prawns into simmering water for 2–3 minutes until pink right through. Chill in cold water, dry and chop roughly.
   - Fold with the crème fraîche, skyr, mayonnaise, horseradish, minced shallot and most of the dill, chopped.
   - Brush the bread with the oil and fry over a medium heat for 2 minutes a side until golden.
   - Mound the prawns on top with the remaining dill. Serve with lettuce wedges and the lemon for squeezing.

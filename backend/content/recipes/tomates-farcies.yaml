@@ -17,7 +17,7 @@ ingredients:
   salt: 0.5 tsp
 steps:
   - Heat the oven to 190 °C (170 °C fan). Slice lids off the tomatoes, scoop the pulp into a baking dish and drain the shells upside down.
-  - Soften the finely chopped onion, courgette and garlic in half the oil for 6 minutes. Cool slightly and mix with the pork, lentils, chopped parsley, dried herbs and salt.
+  - Soften the finely chopped onion, courgette and garlic in half the oil over a medium heat for 6 minutes. Cool slightly and mix with the pork, lentils, chopped parsley, dried herbs and salt.
   - Fill the tomatoes, replace the lids and sit them on the pulp. Drizzle with the remaining oil and bake for 40 minutes until cooked through.
   - Meanwhile, boil the rice for 25 minutes. Drain and serve with the tomatoes and their juices.
 illustration: { layout: stuffed, blended: [lean pork mince] }

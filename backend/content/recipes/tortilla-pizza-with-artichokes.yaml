@@ -18,5 +18,5 @@ steps:
   - Heat the oven to 220 °C (200 °C fan). Crisp the tortillas on a baking sheet for 2 minutes.
   - Mash the rinsed beans with the passata, grated garlic and oregano and spread almost to the edges.
   - Thinly slice the mushrooms and artichokes, toss in the oil and scatter on top with the torn mozzarella.
-  - Bake for 7-8 minutes until bubbling and browned at the rim. Top with the rocket and slice.
+  - Bake for 7–8 minutes until bubbling and browned at the rim. Top with the rocket and slice.
 illustration: { layout: flatbread, blended: [passata, tinned cannellini beans (drained)] }

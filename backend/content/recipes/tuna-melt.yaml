@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Heat the grill to high and toast the bread on one side.
   - Finely chop the celery and spring onions and mix with the tuna, yogurt, pepper and half the lemon juice.
-  - Spread over the untoasted sides, top with sliced tomato and grated cheese, and grill for 3-4 minutes until bubbling.
+  - Spread over the untoasted sides, top with sliced tomato and grated cheese, and grill for 3–4 minutes until bubbling.
   - Toss the rocket and sliced avocado with the remaining juice and serve with the hot melts.
 illustration: { layout: toast, blended: [reduced-fat Cheddar, low-fat Greek yogurt] }

@@ -20,5 +20,5 @@ steps:
   - Slice the carrots and leeks thickly and simmer with the stock, bay, cloves and 200 ml water for 15 minutes.
   - Add the turkey, in large cubes, and the quartered mushrooms. Poach very gently for 20 minutes until cooked through. Meanwhile, boil the rice for 25 minutes, adding the peas for the last 3.
   - Lift out the meat and vegetables and boil the broth down by a third. Whisk the cornflour into the crème fraîche, then into the broth, and simmer until it coats a spoon.
-  - Return everything, sharpen with the lemon juice and serve over the rice.
+  - Return everything but the bay, sharpen with the lemon juice and serve over the rice.
 illustration: { layout: stew, blended: [half-fat crème fraîche] }

@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Cut the turkey into 1 cm steaks and rub with the thyme, pepper, lemon zest and half the oil.
   - Dice the shallots and carrot very finely and soften in the remaining oil over a medium heat for 5 minutes. Add the crushed garlic, lentils and a splash of water, then wilt in the spinach.
-  - Meanwhile, griddle the turkey over a medium-high heat for 3-4 minutes a side until no pink remains.
+  - Meanwhile, griddle the turkey over a medium-high heat for 3–4 minutes a side until no pink remains.
   - Stir the lemon juice into the lentils and top with the steaks.
 illustration: { layout: plate, blended: [] }

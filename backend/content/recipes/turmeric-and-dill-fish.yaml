@@ -18,7 +18,7 @@ ingredients:
   rapeseed oil: 1 tbsp
 steps:
   - Cut the cod into chunks and coat with the turmeric, grated ginger and a third of the fish sauce. Boil the noodles for 4 minutes and rinse.
-  - Mix the remaining fish sauce with the lime juice, sliced chilli and 2 tablespoons of water. Cut the dill and spring onions into finger lengths and shred the lettuce.
-  - Fry the fish in the oil over a medium-high heat for 2-3 minutes a side until golden and flaking. Heap in the dill and spring onions to wilt for 1 minute.
+  - Mix the remaining fish sauce with the lime juice, sliced chilli and 2 tbsp water. Cut the dill and spring onions into finger lengths and shred the lettuce.
+  - Fry the fish in the oil over a medium-high heat for 2–3 minutes a side until golden and flaking. Heap in the dill and spring onions to wilt for 1 minute.
   - Serve over the noodles and lettuce with the dressing and crushed peanuts.
 illustration: { layout: noodles, blended: [] }

@@ -15,7 +15,7 @@ ingredients:
   salt: 0.25 tsp
   black pepper: 0.25 tsp
 steps:
-  - Stir the turmeric, nutritional yeast, garlic granules, salt and pepper into 5 tablespoons of water.
+  - Stir the turmeric, nutritional yeast, garlic granules, salt and pepper into 5 tbsp water.
   - Fry the sliced spring onions and halved tomatoes in the oil over a medium heat for 2 minutes.
   - Crumble in the drained tofu in soft chunks and cook for 4 minutes. Pour in the spiced water and stir until evenly golden.
   - Fold in the spinach and serve as soon as it wilts.

@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Heat the oven to 220 °C (200 °C fan). Trim the cauliflower so it stands flat, boil whole for 5 minutes and drain well.
   - Grate the garlic and ginger into half the yogurt. Add the garam masala, paprika, turmeric, salt and half the lemon juice and spread over the cauliflower. Roast for 20 minutes.
-  - Toss the chickpeas and thickly sliced onion in the oil, scatter around and roast for 20-25 minutes until a skewer slides through the core.
+  - Toss the chickpeas and thickly sliced onion in the oil, scatter around and roast for 20–25 minutes until a skewer slides through the core.
   - Chop the mint into the remaining yogurt and lemon juice. Carve the cauliflower into wedges and spoon it over.
 illustration: { layout: traybake, blended: [] }

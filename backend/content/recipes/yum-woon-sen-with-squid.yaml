@@ -19,6 +19,6 @@ ingredients:
 steps:
   - Pound the chillies with the sugar and stir in the lime juice and fish sauce. Finely slice the celery, shallots and mangetout and halve the tomatoes.
   - Boil the noodles for 4 minutes, adding the mangetout for the last minute. Rinse and snip shorter.
-  - Cut the squid into rings and drop into fresh boiling water for 60-90 seconds until just opaque. Drain and tip straight into the dressing.
+  - Cut the squid into rings and drop into fresh boiling water for 60–90 seconds until just opaque. Drain and tip straight into the dressing.
   - Toss with the noodles, vegetables and torn coriander and scatter with the crushed peanuts. Eat while still slightly warm.
 illustration: { layout: salad, blended: [] }

@@ -14,7 +14,7 @@ ingredients:
   dried yeast: 0.75 tsp
   salt: 0.25 tsp
 steps:
-  - Knead the flour, yeast and salt with 80 ml warm water for 5 minutes. Cover and leave for an hour, until doubled.
+  - Knead the flour, yeast and salt with 80 ml warm water for 5 minutes. Cover and leave for 1 hour, until doubled.
   - Heat the oven to 240 °C (220 °C fan) with a baking sheet inside. Press the dough into thin rounds on baking paper and dimple with your fingertips.
   - Spread with the za'atar mixed into the oil and bake on the hot sheet for 7 minutes.
   - Top with the yogurt, sliced cucumber and tomato and mint leaves, and fold to eat.
