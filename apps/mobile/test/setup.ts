@@ -1,13 +1,10 @@
 import { configure } from '@testing-library/react-native'
-import { notifyManager } from '@tanstack/react-query'
-import { act } from 'react'
 
 configure({ asyncUtilTimeout: 20_000 })
 
-// Query results arrive outside any user event, and React requires such updates to be inside act.
-notifyManager.setNotifyFunction((notify) => {
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(notify)
-  else notify()
+// The whole app runs, so SQLite and the API update it at any time, outside act. Tests use findBy.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
 })
 
 jest.mock(

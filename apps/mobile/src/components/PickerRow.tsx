@@ -44,7 +44,12 @@ export function PickerRow<Value extends string | number>({
       selectedValue={value}
       onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
       itemStyle={{ color: colors.text, fontFamily: TYPOGRAPHY.body.fontFamily }}
-      style={Platform.OS !== 'ios' && styles.overlay}
+      style={
+        Platform.OS !== 'ios' && [
+          styles.overlay,
+          { color: colors.text, backgroundColor: colors.surface },
+        ]
+      }
     >
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={option.value} />
