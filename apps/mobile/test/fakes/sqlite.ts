@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js'
-import type { SqliteConnection } from '../../src/native/adapters'
+import type { SqliteConnection, SqlValue } from '../../src/native/adapters'
 import { prepareDatabase, type Database } from '../../src/storage/database'
 import { ACCOUNT_MIGRATIONS } from '../../src/storage/migrations'
 
@@ -11,12 +11,12 @@ export async function openMemoryConnection(): Promise<SqliteConnection> {
     runAsync: async (sql, parameters) => ({
       changes: sqlite.run(sql, parameters).getRowsModified(),
     }),
-    async getAllAsync(sql, parameters) {
+    async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
       const statement = sqlite.prepare(sql, parameters)
       const rows = []
       while (statement.step()) rows.push(statement.getAsObject())
       statement.free()
-      return rows
+      return rows as Row[]
     },
     closeAsync: async () => undefined,
   }
