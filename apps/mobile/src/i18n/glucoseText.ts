@@ -1,9 +1,13 @@
 import {
   convertToDisplayUnit,
+  getHba1cValue,
   GLUCOSE_DECIMAL_COUNTS,
+  HBA1C_DECIMAL_COUNTS,
   type GlucoseInputError,
   type GlucoseLimits,
   type GlucoseUnit,
+  type Hba1cUnit,
+  type Hba1cValue,
 } from '@steadyfork/core'
 import type { TFunction } from 'i18next'
 import type { Formatters } from './formatters'
@@ -15,6 +19,19 @@ export function formatGlucose(
   unit: GlucoseUnit,
 ): string {
   return formatNumber(convertToDisplayUnit(valueMgdl, unit), GLUCOSE_DECIMAL_COUNTS[unit])
+}
+
+/** Returns "7.2 %" or "55 mmol/mol". */
+export function formatHba1c(
+  t: TFunction,
+  { formatNumber }: Formatters,
+  value: Hba1cValue,
+  unit: Hba1cUnit,
+): string {
+  return t('diary.valueWithUnit', {
+    value: formatNumber(getHba1cValue(value, unit), HBA1C_DECIMAL_COUNTS[unit]),
+    unit: t(`common.hba1cUnits.${unit}`),
+  })
 }
 
 export function describeGlucoseInputError(

@@ -57,3 +57,7 @@ export type LinkedMeal = z.infer<typeof linkedMealSchema>
 export type GlucoseReading = z.infer<typeof glucoseReadingSchema>
 export type Hba1cReading = z.infer<typeof hba1cReadingSchema>
 export type Reading = z.infer<typeof readingSchema>
+
+export function isGlucoseReading(reading: Reading): reading is GlucoseReading {
+  return reading.type === 'glucose'
+}

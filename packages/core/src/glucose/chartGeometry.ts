@@ -1,0 +1,128 @@
+import { countDays, DAY_MS, listDates, type CalendarDate, type DateRange } from '../calendar'
+import { classifyGlucose, type GlucoseSettings, type GlucoseStatus } from './classifyGlucose'
+import { MGDL_PER_MMOL, type GlucoseUnit } from './glucoseUnit'
+import type { GlucoseReading } from './reading'
+import { getWallClockMs } from './readingTime'
+
+/** Keeps the markers of the extreme values inside the plot. */
+const VERTICAL_PADDING = 10
+const MIN_VALUE_TICK_SPACING = 28
+const VALUE_TICK_STEPS_MGDL: Record<GlucoseUnit, number> = { mgdl: 50, mmol: 2 * MGDL_PER_MMOL }
+/** The line is interrupted between readings that are further apart. */
+const MAX_LINE_GAP_MS = 2 * DAY_MS
+
+export interface ChartPoint {
+  x: number
+  y: number
+  status: GlucoseStatus
+  reading: GlucoseReading
+}
+
+/** Coordinates are relative to the top left corner of the plot area, which excludes axis labels. */
+export interface ChartGeometry {
+  /** One for each reading, from left to right. */
+  points: ChartPoint[]
+  /** SVG path data that joins the points. */
+  linePath: string
+  /** The target range. */
+  band: { y: number; height: number }
+  /** Both target bounds, and round values outside the band. */
+  valueTicks: { y: number; valueMgdl: number }[]
+  /** Evenly spaced dates, each positioned at its noon. */
+  dateTicks: { x: number; date: CalendarDate }[]
+}
+
+export interface ChartOptions {
+  range: DateRange
+  settings: GlucoseSettings
+  width: number
+  height: number
+  maxDateTickCount: number
+}
+
+type Scale = (value: number) => number
+
+function buildLinePath(points: ChartPoint[], maxGapWidth: number): string {
+  return points
+    .map(({ x, y }, index) => {
+      const previousPoint = points[index - 1]
+      const command = previousPoint && x - previousPoint.x <= maxGapWidth ? 'L' : 'M'
+      return `${command}${x.toFixed(1)} ${y.toFixed(1)}`
+    })
+    .join('')
+}
+
+function listValueTicks(
+  { glucoseUnit, targetLow, targetHigh }: GlucoseSettings,
+  { minMgdl, maxMgdl }: { minMgdl: number; maxMgdl: number },
+  scaleY: Scale,
+): ChartGeometry['valueTicks'] {
+  const stepMgdl = VALUE_TICK_STEPS_MGDL[glucoseUnit]
+  const ticks = [targetLow, targetHigh].map((valueMgdl) => ({ valueMgdl, y: scaleY(valueMgdl) }))
+  for (let valueMgdl = stepMgdl; valueMgdl <= maxMgdl; valueMgdl += stepMgdl) {
+    const y = scaleY(valueMgdl)
+    const isOutsideBand = valueMgdl > targetHigh || (valueMgdl >= minMgdl && valueMgdl < targetLow)
+    const hasSpace = ticks.every((tick) => Math.abs(tick.y - y) >= MIN_VALUE_TICK_SPACING)
+    if (isOutsideBand && hasSpace) ticks.push({ valueMgdl, y })
+  }
+  return ticks
+}
+
+function listDateTicks(
+  { range, maxDateTickCount }: ChartOptions,
+  scaleX: Scale,
+): ChartGeometry['dateTicks'] {
+  const stepDayCount = Math.ceil(countDays(range) / Math.max(1, maxDateTickCount))
+  // Starting half a step in leaves room for a centred label at the left edge.
+  return listDates(range)
+    .filter((_, index) => index % stepDayCount === Math.floor((stepDayCount - 1) / 2))
+    .map((date) => ({ date, x: scaleX(Date.parse(date) + DAY_MS / 2) }))
+}
+
+/** Positions `readings`, whose local dates must be in `options.range`, by their wall-clock time. */
+export function computeChartGeometry(
+  readings: GlucoseReading[],
+  options: ChartOptions,
+): ChartGeometry {
+  const { range, settings, width, height } = options
+  const startMs = Date.parse(range.startDate)
+  const widthPerMs = width / (countDays(range) * DAY_MS)
+  const values = readings.map((reading) => reading.valueMgdl)
+  const minMgdl = values.reduce((min, value) => Math.min(min, value), settings.targetLow)
+  const maxMgdl = values.reduce((max, value) => Math.max(max, value), settings.targetHigh)
+  const heightPerMgdl = (height - 2 * VERTICAL_PADDING) / (maxMgdl - minMgdl)
+
+  const scaleX: Scale = (wallClockMs) => (wallClockMs - startMs) * widthPerMs
+  const scaleY: Scale = (valueMgdl) => VERTICAL_PADDING + (maxMgdl - valueMgdl) * heightPerMgdl
+
+  const points = readings
+    .map((reading) => ({
+      x: scaleX(getWallClockMs(reading)),
+      y: scaleY(reading.valueMgdl),
+      status: classifyGlucose(reading.valueMgdl, settings),
+      reading,
+    }))
+    .sort((a, b) => a.x - b.x)
+
+  return {
+    points,
+    linePath: buildLinePath(points, MAX_LINE_GAP_MS * widthPerMs),
+    band: {
+      y: scaleY(settings.targetHigh),
+      height: (settings.targetHigh - settings.targetLow) * heightPerMgdl,
+    },
+    valueTicks: listValueTicks(settings, { minMgdl, maxMgdl }, scaleY),
+    dateTicks: listDateTicks(options, scaleX),
+  }
+}
+
+export function findNearestPoint(
+  points: ChartPoint[],
+  { x, y }: { x: number; y: number },
+): ChartPoint | undefined {
+  const getDistance = (point: ChartPoint) => Math.hypot(point.x - x, point.y - y)
+  return points.reduce<ChartPoint | undefined>(
+    (nearest, point) => (nearest && getDistance(nearest) <= getDistance(point) ? nearest : point),
+    undefined,
+  )
+}
