@@ -25,6 +25,7 @@ export type Role =
 export interface Appearance {
   /** Flesh, then optionally the accent and the skin (see Palette). */
   colors: readonly [Color, Color?, Color?]
+  cookedColors?: readonly [Color, Color?, Color?]
   /** The usual piece. Liquids, flours and dissolved seasonings have none. */
   form?: FormName
   cookedForm?: FormName

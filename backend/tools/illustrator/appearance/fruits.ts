@@ -27,7 +27,7 @@ export const FRUITS: AppearanceTable = {
   pineapple: { colors: [0xfcdc54, 0xf8c834], form: 'cube' },
   banana: { colors: [0xfbeab4, 0xefd290, 0xf0d68e], form: 'slice', pigment: 0.7 },
   'kiwi fruit': { colors: [0x8cc030, 0xdcec9c, 0x6c9c28], form: 'seededSlice' },
-  fig: { colors: [0xc8384c, 0xe06c64, 0x4c2448], form: 'taperedHalf' },
+  fig: { colors: [0xe8d0a0, 0xb03040, 0x4c2448], form: 'taperedHalf' },
   strawberries: {
     colors: [0xe01e2c, 0xf8503e, 0xd81828],
     form: 'taperedHalf',

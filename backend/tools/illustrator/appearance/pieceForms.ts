@@ -22,7 +22,7 @@ import {
 } from '../shapes/slices.js'
 import { createArc, createBaton, createRibbon } from '../shapes/strips.js'
 
-export interface PieceForm {
+interface PieceForm {
   /** Radius of a disc with about the area of one piece. */
   footprint: number
   /** Set for pieces that are laid in an overlapping row when served on their own. */
@@ -54,7 +54,7 @@ function createCherryTomato(palette: Palette, random: Random): Shape {
     : createTomatoHalf({ ...palette, radius: 29 }, random)
 }
 
-export const PIECE_FORMS = {
+const PIECE_FORMS = {
   seed: defineForm(3, createOvoid, { length: 3.8, width: 2.2, taper: 0.3 }),
   kernel: defineForm(8, createOvoid, { length: 11, width: 6, thickness: 3.5, taper: 0.3 }),
   aril: defineForm(8, createOvoid, { length: 9.5, width: 7.5, taper: 0.25, gloss: 0.95 }),
@@ -225,7 +225,7 @@ export const PIECE_FORMS = {
   carvedMeat: {
     footprint: 48,
     createShape: createMeatSlice,
-    fan: { spacing: 38, rotation: Math.PI, maxCount: 7 },
+    fan: { spacing: 38, rotation: 0, maxCount: 7 },
   },
   grilledCutlet: defineForm(100, createCutlet, { length: 140, width: 76, hasGrillMarks: true }),
   thigh: defineForm(72, createCutlet, { length: 84, width: 62, hasGrillMarks: false }),

@@ -48,7 +48,7 @@ export const NOODLES: AppearanceTable = {
   'wholewheat spaghetti': { colors: [0xe2b468, 0xeec880], form: 'shred', bulk: 2.4 },
   'wholewheat noodles': { colors: [0xe2b468, 0xeec880], form: 'shred', bulk: 2.4 },
   'soba noodles': { colors: [0xb89c78, 0xccb490], form: 'shred', bulk: 2.5 },
-  'brown rice noodles': { colors: [0xf0e0bc, 0xfaf0d8], form: 'shred', bulk: 2.5 },
+  'brown rice noodles': { colors: [0xe8cc98, 0xf4e0b4], form: 'shred', bulk: 2.5 },
 }
 
 export const BREADS: AppearanceTable = {

@@ -46,7 +46,7 @@ export const VEGETABLES: AppearanceTable = {
     wholeForm: 'baton',
     pigment: 1.6,
   },
-  cauliflower: { colors: [0xe8d4a8, 0xfffae8, 0xecf0c8], form: 'floret', blendColor: 0xf6ecd0 },
+  cauliflower: { colors: [0xf2dfb0, 0xfffcee, 0xecf0c8], form: 'floret', blendColor: 0xf6ecd0 },
   celeriac: { colors: [0xf6ead0, 0xe8d4a8], form: 'cube' },
   turnips: { colors: [0xf6ead0, 0xe8d4a8], form: 'cube' },
   swede: { colors: [0xf6c860, 0xeab048], form: 'cube' },
@@ -111,6 +111,7 @@ export const VEGETABLES: AppearanceTable = {
   radishes: { colors: [0xfdf3f0, 0xf5e4e4, 0xd42652], form: 'coin', isRaw: true },
   onion: {
     colors: [0xf6e4b8, 0xfdf6e0, 0xe4bc70],
+    cookedColors: [0xe8bc6c, 0xf4d898, 0xcc8c3c],
     form: 'halfRing',
     bulk: 0.25,
     pigment: 0.5,
@@ -118,6 +119,7 @@ export const VEGETABLES: AppearanceTable = {
   },
   'red onion': {
     colors: [0xc06c9c, 0xf8e8f0, 0x7c1f5a],
+    cookedColors: [0xb8706c, 0xe4b89c, 0x803848],
     form: 'halfRing',
     bulk: 0.4,
     pigment: 0.5,
@@ -125,6 +127,7 @@ export const VEGETABLES: AppearanceTable = {
   },
   shallot: {
     colors: [0xdcacb4, 0xfaeeec, 0xb06c84],
+    cookedColors: [0xdcac74, 0xf0d0a0, 0xb8784c],
     form: 'halfRing',
     bulk: 0.3,
     pigment: 0.5,
@@ -142,7 +145,11 @@ export const VEGETABLES: AppearanceTable = {
     pigment: 2.5,
     blendColor: 0xd8541e,
   },
-  'green pepper': { colors: [0x4c9c28, 0x8cc850, 0x2c781c], form: 'strip' },
+  'green pepper': {
+    colors: [0x4c9c28, 0x8cc850, 0x2c781c],
+    cookedColors: [0x64902c, 0x98b44c, 0x487020],
+    form: 'strip',
+  },
   tomato: {
     colors: [0xe2301a, 0xf4683c],
     form: 'tomatoSlice',
@@ -158,9 +165,21 @@ export const VEGETABLES: AppearanceTable = {
     blendColor: 0xd85424,
   },
   'red cabbage': { colors: [0x8c2c7c, 0xe4c4e4, 0x641860], form: 'shred', pigment: 2 },
-  'white cabbage': { colors: [0xe0ecb0, 0xf8fae0, 0xb8d478], form: 'shred' },
-  'Chinese leaf': { colors: [0xe0ecb0, 0xf8fae0, 0xb8d478], form: 'shred' },
-  'Savoy cabbage': { colors: [0xa4cc5c, 0xe4f0b0, 0x5c9c30], form: 'shred' },
+  'white cabbage': {
+    colors: [0xe0ecb0, 0xf8fae0, 0xb8d478],
+    form: 'shred',
+    cookedForm: 'wiltedLeaf',
+  },
+  'Chinese leaf': {
+    colors: [0xe0ecb0, 0xf8fae0, 0xb8d478],
+    form: 'shred',
+    cookedForm: 'wiltedLeaf',
+  },
+  'Savoy cabbage': {
+    colors: [0xa4cc5c, 0xe4f0b0, 0x5c9c30],
+    form: 'shred',
+    cookedForm: 'wiltedLeaf',
+  },
   sauerkraut: { colors: [0xece0a4, 0xf8f2cc, 0xdccc84], form: 'shred' },
   kimchi: { colors: [0xe8582c, 0xf8b070, 0xc83414], form: 'wiltedLeaf', pigment: 2 },
   'head of chicory': { colors: [0xe4e890, 0xfffdf0, 0xdce070], form: 'leaf', isRaw: true },

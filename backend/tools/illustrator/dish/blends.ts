@@ -3,6 +3,7 @@ import {
   type Color,
   deepenColor,
   getLuma,
+  mixColors,
   type WeightedColor,
 } from '../math/color.js'
 import { sumBy } from '../math/scalar.js'
@@ -25,6 +26,8 @@ const NEUTRAL_BASE = { color: 0xf0d090, weight: 2 }
 const INFUSION_RATIO = 0.05
 /** These break down as they simmer, and give most of their colour. */
 const DISSOLVING_PATTERN = /^tomato$|red lentils| dal$|split peas/
+const DISSOLVING_RATIO = 0.6
+const COOKING_JUICES = 0xc47c2c
 const MAX_COATING_AMOUNT = 0.46
 /** Warms every coating; a thin red sauce would otherwise look pink on pale food. */
 const COOKING_FAT = 0xf0a828
@@ -35,8 +38,14 @@ const HALF_COATING_WEIGHT = 60
 export interface Blend {
   components: readonly Component[]
   color: Color
+  /** The film that the blend leaves on pieces tossed in it. */
+  coating: Coating
   /** Without seasonings. */
   grams: number
+}
+
+export interface Batter extends Blend {
+  fleckColors: Color[]
 }
 
 function weighColor({ blendColor, grams, pigment }: Component): WeightedColor {
@@ -49,17 +58,23 @@ export function createBlend(
 ): Blend {
   const infusions = omitRoles(simmeredPieces, 'leaf', ...GARNISH_ROLES).map((piece) => ({
     ...piece,
-    grams: piece.grams * (DISSOLVING_PATTERN.test(piece.name) ? 0.6 : INFUSION_RATIO),
+    ...(DISSOLVING_PATTERN.test(piece.name)
+      ? { grams: piece.grams * DISSOLVING_RATIO }
+      : {
+          grams: piece.grams * INFUSION_RATIO,
+          blendColor: mixColors(piece.blendColor, COOKING_JUICES, 0.6),
+        }),
   }))
   const color = averageColors([NEUTRAL_BASE, ...[...components, ...infusions].map(weighColor)])
   return {
     components,
     color,
+    coating: createCoating(components),
     grams: sumGrams(omitRoles(components, 'seasoning', 'citrus')),
   }
 }
 
-export function convertToCoating({ components }: Blend): Coating {
+function createCoating(components: readonly Component[]): Coating {
   // A thin film shows the spices in a marinade or batter, not its pale base.
   const colors = components.map((component) => ({
     color: component.blendColor,
@@ -77,7 +92,7 @@ export function createPalette(color: Color): Palette {
 }
 
 /** Herbs and vegetables chopped into a batter stay visible as flecks instead of tinting it. */
-export function createBatter(components: readonly Component[]): Blend & { fleckColors: Color[] } {
+export function createBatter(components: readonly Component[]): Batter {
   const flecks = selectRoles(components, 'herb', 'leaf', 'vegetable', 'fruit', 'topping')
   const dilutedFlecks = divideComponents(flecks, 4)
   const { color } = createBlend([...omitComponents(components, flecks), ...dilutedFlecks])

@@ -1,9 +1,10 @@
 import type { Appearance, Role } from '../appearance/Appearance.js'
 import type { FormName } from '../appearance/pieceForms.js'
 import type { Component, LayoutName } from './Dish.js'
-import { isObjectOf, sharesSentence } from './recipeText.js'
+import { isObjectOf, type RecipeText, sharesSentence } from './recipeText.js'
 
-const CUBED_PATTERN = /cubes?\b|chunks?\b|pieces|dice|bite-size|strips|flake|shred/
+const CUBED_PATTERN =
+  /cubes?\b|chunks?\b|\bdice|bite-size|strips|(cm|small|large) pieces|into pieces/
 const GRATEABLE_FORMS: readonly FormName[] = ['coin', 'cube', 'slice', 'wedge', 'cucumberSlice']
 const DICEABLE_FORMS: readonly FormName[] = [
   'strip',
@@ -15,12 +16,6 @@ const DICEABLE_FORMS: readonly FormName[] = [
 ]
 
 const SIMMERED_LAYOUTS: readonly LayoutName[] = ['soup', 'stew', 'gratin', 'stuffed']
-
-interface RecipeText {
-  title: string
-  method: string
-  layout: LayoutName
-}
 
 function chooseEggForm({ title, method, layout }: RecipeText): FormName {
   if (layout === 'skillet_eggs') return /fried/.test(title) ? 'friedEgg' : 'bakedEgg'
@@ -43,6 +38,7 @@ function chooseMinceForm({ title, method, layout }: RecipeText): FormName {
     'muffins',
     'bars',
     'stuffed',
+    'flatbread',
   ].includes(layout)
   if (isShapedByLayout || !/\b(shape|roll|form|press|pat)\b[^.]*\b(into|balls)/.test(method))
     return 'mince'
@@ -60,7 +56,7 @@ function chooseProteinForm(
     return 'pulledMeat'
   if (isMeat && sharesSentence(method, keyword, /strips|thinly/)) return 'meatStrip'
   if (usualForm === 'searedCube' && isObjectOf(method, keyword, 'crumble')) return 'crumble'
-  if (usualForm === 'paleChunk' && isObjectOf(method, keyword, 'flake')) return 'fishFlake'
+  if (usualForm === 'paleChunk' && isObjectOf(method, keyword, 'flake the')) return 'fishFlake'
   return usualForm
 }
 
@@ -87,6 +83,8 @@ export function chooseForms(
     return isCut ? useOnly(form) : { form, wholeForm: appearance.wholeForm ?? form }
   }
   if (role === 'vegetable' || role === 'fruit' || role === 'starch') {
+    if (text.title.includes(`${keyword} fries`) || (role === 'starch' && /chips/.test(text.title)))
+      return useOnly('baton')
     if (SIMMERED_LAYOUTS.includes(text.layout)) {
       if (usualForm === 'halfRing') return useOnly('fineDice')
       if (usualForm === 'strip' && !sharesSentence(text.method, keyword, /strips/))

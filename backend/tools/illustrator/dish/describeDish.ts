@@ -4,8 +4,9 @@ import { findAppearance } from '../appearance/findAppearance.js'
 import type { FormName } from '../appearance/pieceForms.js'
 import { deepenColor } from '../math/color.js'
 import { chooseForms } from './chooseForm.js'
+import { convertPiece, listShapedPieces } from './conversions.js'
 import { type Component, type Dish, type LayoutName, omitComponents, selectRoles } from './Dish.js'
-import { getKeyword, sharesSentence } from './recipeText.js'
+import { getKeyword, type RecipeText, sharesSentence } from './recipeText.js'
 
 /** Square scene units covered by a gram of food as served. */
 const AREA_PER_GRAM = 340
@@ -28,8 +29,9 @@ const SIDE_SALAD_LAYOUTS: readonly LayoutName[] = [
   'traybake',
   'pasta',
   'omelette',
+  'toast',
+  'sandwich',
 ]
-const CROUTON_PATTERN = /crouton|cubes|\btear|\btorn|shards/
 
 const COOKED_LAYOUTS: readonly LayoutName[] = [
   'soup',
@@ -62,19 +64,20 @@ type Illustration = NonNullable<RecipeFile['illustration']>
 function createComponent(
   measured: MeasuredIngredient,
   servings: number,
-  text: { title: string; method: string; layout: LayoutName },
+  text: RecipeText,
 ): Component {
   const { name, unit } = measured.ingredient
   const appearance = findAppearance(name)
   if (!appearance) throw new Error(`ingredient "${name}" has no entry in illustrator/appearance`)
 
-  const { role, colors, bulk = 1, pigment = 1 } = appearance
-  const [color, accent = deepenColor(color, 1.35), skin = color] = colors
+  const { role, bulk = 1, pigment = 1 } = appearance
   const keyword = getKeyword(name)
   const isCooked =
     !appearance.isRaw &&
     (COOKED_LAYOUTS.includes(text.layout) ||
       sharesSentence(text.method, keyword, role === 'leaf' ? LEAF_HEAT_PATTERN : HEAT_PATTERN))
+  const colors = (isCooked ? appearance.cookedColors : undefined) ?? appearance.colors
+  const [color, accent = deepenColor(color, 1.35), skin = color] = colors
   const isRoasted =
     text.layout === 'traybake' || sharesSentence(text.method, keyword, BROWNING_PATTERN)
   const forms = chooseForms(appearance, keyword, isCooked, text)
@@ -104,6 +107,8 @@ function isBlended(
 ): boolean {
   if (SHAPELESS_ROLES.includes(component.role)) return true
   if (SHAPED_MINCE_FORMS.includes(component.form)) return false
+  if (component.role === 'egg' && /meringue|custard/.test(method)) return true
+  if (component.form === 'friedEgg' && /fried egg|fry the .{0,12}egg/.test(method)) return false
   if (component.role === 'egg' && component.form === 'curd') {
     if (BATTER_LAYOUTS.includes(layout)) return true
     // Scrambled egg is beaten, but it is served as curds.
@@ -113,33 +118,18 @@ function isBlended(
   return blended.includes(component.name)
 }
 
-/** Gives the role of an ingredient that the recipe turns into something else. */
-function convertPiece(component: Component, layout: LayoutName, method: string): Component {
-  if (component.role === 'egg' && component.form === 'curd')
-    return { ...component, role: 'protein' }
-  const isMixedIn = ['salad', 'traybake', 'scramble', 'nibbles', 'gratin'].includes(layout)
-  if (
-    component.role === 'bread' &&
-    isMixedIn &&
-    sharesSentence(method, getKeyword(component.name), CROUTON_PATTERN)
-  ) {
-    return { ...component, role: 'starch', form: 'searedCube', wholeForm: 'searedCube' }
-  }
-  return component
-}
-
 function selectSideSalad(
   pieces: readonly Component[],
-  layout: LayoutName,
-  title: string,
-  method: string,
+  { title, method, layout }: RecipeText,
 ): Component[] {
   const isNamed = SIDE_SALAD_PATTERN.test(title) && SIDE_SALAD_LAYOUTS.includes(layout)
   if (!isNamed && layout !== 'gratin') return []
-  return selectRoles(pieces, 'vegetable', 'leaf').filter(
-    ({ name, isCooked }) =>
-      !isCooked || (isNamed && sharesSentence(method, getKeyword(name), /salad|slaw/)),
-  )
+  return selectRoles(pieces, 'vegetable', 'leaf').filter(({ name, isCooked }) => {
+    const keyword = getKeyword(name)
+    const isInSalad =
+      title.includes(`${keyword} salad`) || sharesSentence(method, keyword, /salad|slaw/)
+    return (isNamed && isInSalad) || (!isCooked && layout !== 'sandwich')
+  })
 }
 
 /** Interprets a recipe as what one serving looks like. */
@@ -147,16 +137,23 @@ export function describeDish(recipe: RecipeFile, illustration: Illustration): Di
   const title = recipe.title.toLowerCase()
   const method = recipe.steps.join(' ').toLowerCase()
   const { layout } = illustration
+  const text = { title, method, layout }
   const components = recipe.ingredients.map((measured) =>
-    createComponent(measured, recipe.servings, { title, method, layout }),
+    createComponent(measured, recipe.servings, text),
   )
   const [firstComponent] = components
   if (!firstComponent) throw new Error(`recipe "${recipe.id}" has no ingredients`)
-  const blended = components.filter((component) => isBlended(component, illustration, method))
-  const pieces = omitComponents(components, blended).map((component) =>
-    convertPiece(component, layout, method),
+  const listedAsBlended = components.filter((component) =>
+    isBlended(component, illustration, method),
   )
-  const sideSalad = selectSideSalad(pieces, layout, title, method)
+  const shaped = listShapedPieces(listedAsBlended, text)
+  const blended = omitComponents(listedAsBlended, shaped)
+  const pieces = [
+    ...omitComponents(components, listedAsBlended).map((piece) => convertPiece(piece, text)),
+    ...shaped,
+  ]
+
+  const sideSalad = selectSideSalad(pieces, text)
   return {
     title,
     method,

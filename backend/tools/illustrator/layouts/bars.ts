@@ -1,7 +1,7 @@
 import type { Dish } from '../dish/Dish.js'
-import { createBox } from '../math/regions.js'
+import { createBox, listRingPositions } from '../math/regions.js'
 import { drawTrayOrPlate, type Setting, type Stage } from '../scene/serveware.js'
-import { drawBatchItem, listGridPositions, listRingPositions } from './parts/batchItem.js'
+import { drawBatchItem, listGridPositions } from './parts/batchItem.js'
 
 export function drawBarsLayout(stage: Stage, dish: Dish): Setting {
   const { isWide } = drawTrayOrPlate(stage)

@@ -1,27 +1,34 @@
 import type { Dish } from '../dish/Dish.js'
-import { createEllipse } from '../math/regions.js'
+import { createEllipse, listRingPositions } from '../math/regions.js'
 import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
-import { drawBatchItem, listRingPositions } from './parts/batchItem.js'
+import { drawBatchItem, type Mold } from './parts/batchItem.js'
+
+const BALL: Mold = {
+  outline: createEllipse(74, 72),
+  thickness: 56,
+  bevel: 70,
+  roughness: 0.6,
+  pieceScale: 0.66,
+}
+const BISCUIT: Mold = {
+  outline: createEllipse(82, 80),
+  thickness: 14,
+  bevel: 12,
+  roughness: 0.6,
+  pieceScale: 0.8,
+}
 
 export function drawBitesLayout(stage: Stage, dish: Dish): Setting {
+  const mold = /biscuit|cookie|oatcake|cracker|mendiant/.test(dish.title) ? BISCUIT : BALL
   drawPlate(stage)
   const batchCanvas = stage.canvas.rotateRandomly()
-  const positions = [{ x: 0, y: 0 }, ...listRingPositions(batchCanvas.random.pickItem([5, 6]), 156)]
+  const { random } = batchCanvas
+  const positions = [...listRingPositions(random.pickItem([5, 6]), 158), { x: 0, y: 0 }]
   for (const { x, y } of positions) {
-    const canvas = batchCanvas.moveTo({
-      x: x + batchCanvas.random.getJitter(9),
-      y: y + batchCanvas.random.getJitter(9),
-    })
     drawBatchItem(
-      canvas,
+      batchCanvas.moveTo({ x: x + random.getJitter(9), y: y + random.getJitter(9) }),
       dish,
-      {
-        outline: createEllipse(68, 66),
-        thickness: 54,
-        bevel: 64,
-        roughness: 0.6,
-        pieceScale: 0.62,
-      },
+      mold,
       positions.length,
     )
   }

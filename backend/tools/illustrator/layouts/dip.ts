@@ -4,20 +4,21 @@ import {
   type Component,
   type Dish,
   omitComponents,
+  omitRoles,
   selectFilling,
   selectRoles,
   STARCH_ROLES,
   sumGrams,
 } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
-import { TAU } from '../math/scalar.js'
-import { drawGarnish, drawSpiceDust } from '../scene/garnish.js'
+import { drawGarnish, drawPureeGarnish, drawSpiceDust } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawBoard, drawRamekin, type Setting, type Stage } from '../scene/serveware.js'
-import { createSingleSide, drawSides, type Ring } from '../scene/sides.js'
+import { createSingleSide, drawSides } from '../scene/sides.js'
 
 const MIN_DIPPER_GRAMS = 9
-const BOARD_RING: Ring = { radiusX: 250, radiusY: 185, halfWidth: 88, fromAngle: 0, toAngle: TAU }
+const MIN_DIPPER_AREA = 34000
+const DIPPER_RING = { radiusX: 258, radiusY: 190, halfWidth: 84 }
 
 /** Sticks and crackers are for dipping; anything finer is mixed into the dip or tops it. */
 function isDipper({ role, grams, wholeForm, isCooked }: Component): boolean {
@@ -36,42 +37,57 @@ function cutDipper(component: Component): Component {
   return isStick ? { ...component, wholeForm: 'baton' } : component
 }
 
+/** Lays the dippers on both sides of the bowl. A lone vegetable is split between the two. */
+function drawDippers(stage: Stage, dippers: readonly Component[]): void {
+  const vegetables = omitRoles(dippers, ...STARCH_ROLES).map((dipper) => ({
+    ...cutDipper(dipper),
+    area: Math.max(dipper.area, MIN_DIPPER_AREA),
+  }))
+  const starches = omitComponents(dippers, vegetables)
+  const heaps =
+    dippers.length === 1
+      ? [...starches, ...vegetables, ...vegetables]
+      : [...starches, ...vegetables]
+  for (const halfIndex of [0, 1]) {
+    const sides = heaps
+      .filter((_, index) => index % 2 === halfIndex)
+      .map((heap) => createSingleSide(heap))
+    drawSides(stage, sides, {
+      ...DIPPER_RING,
+      fromAngle: halfIndex * Math.PI - 1.05,
+      toAngle: halfIndex * Math.PI + 1.05,
+    })
+  }
+}
+
 export function drawDipLayout(stage: Stage, dish: Dish): Setting {
-  const { canvas } = stage
   const dippers = dish.pieces.filter(isDipper)
   const creams = selectRoles(dish.pieces, 'cream')
   const toppings = omitComponents(selectFilling(dish.pieces), dippers)
   const dip = createBlend([...dish.blended, ...creams], toppings)
-  const radius = dippers.length > 0 ? 172 : 268
+  const hasDippers = dippers.length > 0
+  const radius = hasDippers ? 176 : 268
+  const canvas = stage.canvas.moveTo({ scale: hasDippers ? 1.06 : 1 })
 
-  if (dippers.length > 0) {
-    drawBoard(stage)
-    // Each dipper lies on both sides of the bowl when there are too few to surround it.
-    const sides = dippers.map((dipper) =>
-      createSingleSide({
-        ...cutDipper(dipper),
-        area: Math.max(dipper.area, STARCH_ROLES.includes(dipper.role) ? 0 : 34000),
-      }),
-    )
-    const halves =
-      dippers.length < 3
-        ? [sides, sides]
-        : [sides.filter((_, index) => index % 2 === 0), sides.filter((_, index) => index % 2 === 1)]
-    halves.forEach((half, index) =>
-      drawSides(stage, half, {
-        ...BOARD_RING,
-        fromAngle: index * Math.PI - 1.15,
-        toAngle: index * Math.PI + 1.15,
-      }),
-    )
+  if (hasDippers) {
+    drawBoard({ ...stage, canvas })
+    drawDippers({ ...stage, canvas }, dippers)
   }
-  const hasOil = dish.blended.some(({ name }) => name === 'olive oil')
-  drawRamekin(stage, dip, radius, hasOil)
+  drawRamekin(
+    { ...stage, canvas },
+    dip,
+    radius,
+    dish.blended.some(({ name }) => name === 'olive oil'),
+  )
   const isChunky = sumGrams(toppings) > dip.grams
   drawMixture(canvas, toppings, createEllipse(radius * (isChunky ? 0.86 : 0.45)), {
     sauce: isChunky ? dip : undefined,
     coverage: isChunky ? 2 : 0.8,
     scale: 0.8,
+  })
+  drawPureeGarnish(canvas.moveTo({ scale: 0.62 }), {
+    ...dish,
+    pieces: omitComponents(dish.pieces, dippers),
   })
   drawSpiceDust(
     canvas.rotateRandomly().moveTo({ y: radius * 0.35 }),
@@ -83,5 +99,5 @@ export function drawDipLayout(stage: Stage, dish: Dish): Setting {
     { ...dish, pieces: omitComponents(dish.pieces, creams) },
     createEllipse(radius * 0.66),
   )
-  return dippers.length > 0 ? { isWide: true } : { utensil: 'spoon' }
+  return hasDippers ? { isWide: true } : { utensil: 'spoon' }
 }

@@ -10,12 +10,14 @@ import { drawLoad, findBreadBase } from './parts/breadBase.js'
 /** The radius of a flatbread of REFERENCE_GRAMS; its area follows its weight. */
 const REFERENCE_RADIUS = 225
 const REFERENCE_GRAMS = 55
+/** These enclose their filling, and are drawn with the top partly open. */
+const FOLDED_PATTERN = /quesadilla|g[oö]zleme|bolani|empanada|calzone|piadina/
 
 export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
   const base = findBreadBase(dish)
   const radius = clamp(
     REFERENCE_RADIUS * Math.sqrt(sumGrams(base.components) / REFERENCE_GRAMS),
-    185,
+    200,
     240,
   )
   const setting = drawPlateOrBoard(stage)
@@ -39,6 +41,12 @@ export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
       scale: 0.9,
     })
     drawGarnish(canvas, base.topping, toppingOutline, 1, occupied)
+  }
+  if (FOLDED_PATTERN.test(dish.title)) {
+    const getInset = (x: number, y: number) => Math.min(outline.getInset(x, y), y + radius * 0.2)
+    canvas.place(createFlatbread(base.palette, { ...outline, getInset }, 10, canvas.random), {
+      angle: 0.4,
+    })
   }
   return setting
 }

@@ -1,4 +1,4 @@
-import { createBlend } from '../dish/blends.js'
+import { type Batter, type Blend, createBlend } from '../dish/blends.js'
 import {
   type Dish,
   divideComponents,
@@ -7,8 +7,9 @@ import {
   selectRoles,
   sumGrams,
 } from '../dish/Dish.js'
-import { createEllipse, getPolarPoint, type Point } from '../math/regions.js'
-import { TAU } from '../math/scalar.js'
+import type { Random } from '../math/Random.js'
+import { createEllipse, listRingPositions, type Point } from '../math/regions.js'
+import type { Shape } from '../render/Placement.js'
 import type { Canvas } from '../scene/Canvas.js'
 import { drawGarnish } from '../scene/garnish.js'
 import {
@@ -24,62 +25,82 @@ import { drawSidesBehind } from '../scene/sides.js'
 import { drawStarchHeap } from '../scene/starch.js'
 import { createBake } from '../shapes/bakes.js'
 import { applyFinish } from '../shapes/finishes.js'
+import { createDumpling } from '../shapes/pasta.js'
 import { drawRemainingGarnish, listSides, splitMixture } from './parts/shapedMixture.js'
 import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
 const MIN_SAUCE_GRAMS = 50
+const BALL_OUTLINE = createEllipse(52, 49)
+const DUMPLING_PATTERN =
+  /dumpling|momo|pierogi|gyoza|mandu|manti|potsticker|vareniki|pelmeni|wonton|samosa|empanada/
+const STEAMED_PATTERN = /steamed|idli|gnocchi|gnudi/
+const DUMPLING_DOUGH = 0xf0d8a8
 
+function createBall(dish: Dish, mixture: Batter, random: Random): Shape {
+  const hasWrapper = selectRoles(mixture.components, 'flour', 'bread').length > 0
+  if (hasWrapper && DUMPLING_PATTERN.test(dish.title))
+    return createDumpling(DUMPLING_DOUGH, !/steam/.test(dish.method), random)
+  const surface = STEAMED_PATTERN.test(dish.title)
+    ? { roughness: 0.2, browning: 0.1 }
+    : { roughness: 0.7, browning: 1 }
+  return createBake(
+    {
+      ...mixture,
+      ...surface,
+      outline: BALL_OUTLINE,
+      thickness: 40,
+      bevel: 46,
+      gloss: 0.6,
+      heatSource: 'griddle',
+    },
+    random,
+  )
+}
+
+function drawBalls(
+  canvas: Canvas,
+  dish: Dish,
+  mixture: Batter,
+  ringPositions: readonly Point[],
+  sauce?: Blend,
+): void {
+  const { random } = canvas
+  const coating = sauce && { color: sauce.color, amount: 0.16 }
+  for (const { x, y } of [...ringPositions, { x: 0, y: 0 }]) {
+    canvas.place(applyFinish(createBall(dish, mixture, random), { coating }, random), {
+      x: x + random.getJitter(9),
+      y: y + random.getJitter(9),
+      angle: 0.9 + random.getJitter(0.3),
+      sinkRatio: sauce ? 0.12 : 0,
+      depicts: mixture.components,
+    })
+  }
+}
+
+/** Balls or dumplings, either simmered in their sauce or on a plate with sides. */
 export function drawMeatballsLayout(stage: Stage, dish: Dish): Setting {
   const { mixture, sauce, accompaniments } = splitMixture(dish)
-  const isSimmered = sumGrams(selectRoles(sauce.components, 'liquid')) >= MIN_SAUCE_GRAMS
-  const isSteamed = /dumpling|steamed|momo|idli|gnocchi|gnudi/.test(dish.title)
-  const drawBalls = (canvas: Canvas, positions: readonly Point[], sinkRatio: number) => {
-    for (const position of positions) {
-      const options = {
-        ...mixture,
-        outline: createEllipse(50, 47),
-        thickness: 40,
-        bevel: 46,
-        roughness: isSteamed ? 0.2 : 0.7,
-        browning: isSteamed ? 0.1 : 1,
-        gloss: 0.6,
-      }
-      const ball = createBake({ ...options, heatSource: 'griddle' }, canvas.random)
-      const coating = isSimmered ? { color: sauce.color, amount: 0.16 } : undefined
-      canvas.place(applyFinish(ball, { coating }, canvas.random), {
-        x: position.x + canvas.random.getJitter(9),
-        y: position.y + canvas.random.getJitter(9),
-        sinkRatio,
-        depicts: mixture.components,
-      })
-    }
-  }
-  const createCluster = (radius: number, count: number) => [
-    { x: 0, y: 0 },
-    ...Array.from({ length: count }, (_, index) => getPolarPoint((index * TAU) / count, radius)),
-  ]
 
-  if (!isSimmered) {
-    const sides = listSides(dish, accompaniments, sauce)
+  if (sumGrams(selectRoles(sauce.components, 'liquid')) < MIN_SAUCE_GRAMS) {
     drawPlate(stage)
-    const canvas = drawSidesBehind(stage, sides, 84)
+    const canvas = drawSidesBehind(stage, listSides(dish, accompaniments, sauce), 78)
     drawBalls(
       canvas,
-      sides.length > 0
-        ? createCluster(104, 6).map(({ x, y }) => ({ x: x * 1.2, y: y * 0.85 }))
-        : createCluster(112, 6),
-      0,
+      dish,
+      mixture,
+      listRingPositions(6, 104).map(({ x, y }) => ({ x: x * 1.2, y: y * 0.85 })),
     )
     drawRemainingGarnish(canvas, dish)
     return { utensil: 'fork' }
   }
 
   const heaps = selectRoles(accompaniments, 'grain', 'noodle')
+  const hasHeap = heaps.length > 0
   const seasonedSauce = createBlend([
     ...sauce.components,
     ...divideComponents(selectRoles(dish.blended, 'seasoning'), 2),
   ])
-  if (heaps.length > 0) drawBowl(stage)
+  if (hasHeap) drawBowl(stage)
   else drawSkillet(stage)
   const canvas = drawLiquidFill(stage.canvas, seasonedSauce, 'sauce').rotateRandomly()
   drawSimmeredPieces(
@@ -90,8 +111,14 @@ export function drawMeatballsLayout(stage: Stage, dish: Dish): Setting {
     0.6,
   )
   for (const heap of heaps) drawStarchHeap(canvas.moveTo({ y: -145 }), heap, heap.area * 1.15, 1.65)
-  const ballCanvas = canvas.moveTo({ y: heaps.length > 0 ? 66 : 0 })
-  drawBalls(ballCanvas, heaps.length > 0 ? createCluster(114, 5) : createCluster(152, 7), 0.12)
+  const ballCanvas = canvas.moveTo({ y: hasHeap ? 66 : 0 })
+  drawBalls(
+    ballCanvas,
+    dish,
+    mixture,
+    hasHeap ? listRingPositions(5, 114) : listRingPositions(7, 152),
+    seasonedSauce,
+  )
   drawGarnish(ballCanvas, dish, createEllipse(190, 150))
-  return heaps.length > 0 ? { utensil: 'fork' } : {}
+  return hasHeap ? { utensil: 'fork' } : {}
 }

@@ -1,8 +1,8 @@
 import type { Dish } from '../dish/Dish.js'
-import { createEllipse } from '../math/regions.js'
+import { createEllipse, listRingPositions } from '../math/regions.js'
 import { drawTrayOrPlate, type Setting, type Stage } from '../scene/serveware.js'
 import { createMuffinCase } from '../shapes/bakes.js'
-import { drawBatchItem, listGridPositions, listRingPositions } from './parts/batchItem.js'
+import { drawBatchItem, listGridPositions } from './parts/batchItem.js'
 
 const CASE_COLORS = [0xf4e8d0, 0xb8824c, 0xe8f0e4] as const
 

@@ -50,8 +50,8 @@ function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): v
   if (footprint < MIN_WHOLE_FOOTPRINT || whole.form === 'boiledEgg') {
     drawMixture(canvas.moveTo({ y: 14 }), [whole], createEllipse(175, 118), {
       sauce,
-      coverage: 1.5,
-      scale: 1.08,
+      coverage: 1.6,
+      scale: footprint < 20 ? 1.08 : 1.25,
     })
     return
   }
@@ -84,7 +84,7 @@ function classifyBody(dish: Dish, body: Blend): 'pool' | 'coating' | 'centrepiec
   if (!hasProtein && (isDough(body) || hasBlendedProtein)) return 'centrepiece'
   const liquidGrams = sumGrams(selectRoles(body.components, 'liquid'))
   const isPuree =
-    sumGrams(selectRoles(body.components, 'vegetable', 'pulse', 'starch', 'fruit')) > 30
+    sumGrams(selectRoles(body.components, 'vegetable', 'pulse', 'starch', 'grain', 'fruit')) > 30
   if (
     body.grams < 12 ||
     (!isPuree && /marina|coat|dredge|crumbs/.test(dish.method) && liquidGrams < 70)

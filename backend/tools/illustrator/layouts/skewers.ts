@@ -1,7 +1,7 @@
 import type { FormName } from '../appearance/pieceForms.js'
 import { createBlend } from '../dish/blends.js'
 import { type Component, type Dish, omitComponents, omitRoles, selectRoles } from '../dish/Dish.js'
-import { getKeyword, sharesSentence } from '../dish/recipeText.js'
+import { getKeyword, isInDishName, sharesSentence } from '../dish/recipeText.js'
 import { createBox, createEllipse } from '../math/regions.js'
 import { drawGarnish } from '../scene/garnish.js'
 import { drawPiece } from '../scene/scatter.js'
@@ -26,12 +26,12 @@ const THREADED_FORMS: readonly FormName[] = [
   'taperedHalf',
 ]
 
-function isThreaded({ role, name, isCooked }: Component, method: string): boolean {
+function isThreaded({ role, name }: Component, { title, method }: Dish): boolean {
   if (role === 'protein') return true
   if (role === 'grain' || role === 'leaf' || role === 'pulse' || role === 'bread') return false
   return (
-    sharesSentence(method, getKeyword(name), /thread|skewer them|onto .*(skewer|stick)/) &&
-    (isCooked || !/salad/.test(method))
+    isInDishName(title, name) ||
+    sharesSentence(method, getKeyword(name), /thread|onto .*(skewer|stick)/)
   )
 }
 
@@ -49,9 +49,7 @@ export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
   const { mixture, sauce, accompaniments } = splitMixture(dish)
   const threaded = isKofta
     ? []
-    : omitRoles(dish.pieces, 'herb', 'citrus', 'cream').filter((piece) =>
-        isThreaded(piece, dish.method),
-      )
+    : omitRoles(dish.pieces, 'herb', 'citrus', 'cream').filter((piece) => isThreaded(piece, dish))
   const marinade = createBlend(dish.blended)
   const dip = createBlend([
     ...(isKofta ? sauce.components : []),

@@ -1,55 +1,102 @@
-import { createBlend } from '../dish/blends.js'
-import { type Dish, omitRoles, selectRoles, STARCH_ROLES, sumArea } from '../dish/Dish.js'
+import { type FormName, getPieceForm } from '../appearance/pieceForms.js'
+import { type Blend, createBlend } from '../dish/blends.js'
+import { type Component, type Dish, selectRoles, STARCH_ROLES, sumArea } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
-import { drawGarnish } from '../scene/garnish.js'
+import type { Canvas } from '../scene/Canvas.js'
+import { drawDrizzle, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
+import { drawFan } from '../scene/scatter.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
-import { createBlendSides, createSingleSide, drawSides, FULL_RING } from '../scene/sides.js'
+import {
+  createBlendSides,
+  createSingleSide,
+  drawSides,
+  FULL_RING,
+  useWholeForm,
+} from '../scene/sides.js'
+import { drawWrapLayout, ROLLS_PATTERN } from './wrap.js'
 
 const MIN_HEAP_GRAMS = 8
 const MIN_CENTERED_SIDE_COUNT = 5
 /** A snack is small, so its heaps are enlarged to fill the plate. Starch keeps its size. */
 const MIN_TOTAL_AREA = 130000
+const SPRINKLED_FORMS: readonly FormName[] = ['smallRing', 'fineDice', 'aril', 'seed', 'kernel']
+
+function isHeap({ role, grams, wholeForm }: Component): boolean {
+  return (
+    grams >= MIN_HEAP_GRAMS &&
+    !SPRINKLED_FORMS.includes(wholeForm) &&
+    !['herb', 'citrus', 'cream'].includes(role)
+  )
+}
+
+/** One or two things, arranged over the whole plate with any sauce drizzled on them. */
+function drawPlatter(canvas: Canvas, heaps: readonly Component[], sauce: Blend): void {
+  const [first, second] = heaps.map(useWholeForm)
+  if (first && !second && getPieceForm(first.form).fan) {
+    drawFan(canvas, first, 380, { scale: 1.7, sauce })
+  } else {
+    const pieces = heaps.map((heap) => ({
+      ...heap,
+      form: heap.role === 'topping' ? heap.wholeForm : heap.form,
+      unitCount: heap.unitCount * 2,
+    }))
+    drawMixture(canvas, pieces, createEllipse(220), {
+      sauce: sauce.grams < 12 ? sauce : undefined,
+      coverage: 1.25,
+      scale: 1.35,
+    })
+  }
+  if (sauce.grams >= 12) drawDrizzle(canvas.moveTo({ scale: 1.5 }), sauce, createEllipse(125, 95))
+}
+
+function drawSeparateHeaps(stage: Stage, heaps: readonly Component[], sauce: Blend): void {
+  const sauceSides = createBlendSides(sauce)
+  const sides = [
+    ...heaps.map((heap) => createSingleSide(heap, sauceSides.length > 0 ? undefined : sauce)),
+    ...sauceSides,
+  ]
+  const centerSide =
+    sides.length >= MIN_CENTERED_SIDE_COUNT
+      ? sides.toSorted((first, second) => first.area - second.area)[0]
+      : undefined
+  const radius = centerSide ? 140 : 56 + sides.length * 15
+  const ringStage = {
+    ...stage,
+    canvas: stage.canvas.moveTo({ scale: sides.length > 3 ? 1.15 : 1.3 }),
+  }
+  const ring = { ...FULL_RING, radiusX: radius, radiusY: radius, halfWidth: centerSide ? 80 : 92 }
+  drawSides(
+    ringStage,
+    sides.filter((side) => side !== centerSide),
+    ring,
+  )
+  centerSide?.draw(ringStage, createEllipse(70))
+}
 
 export function drawSnackPlateLayout(stage: Stage, dish: Dish): Setting {
-  const heaps = omitRoles(dish.pieces, 'herb', 'citrus', 'cream').filter(
-    ({ grams, form }) => grams >= MIN_HEAP_GRAMS && form !== 'smallRing' && form !== 'fineDice',
-  )
+  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(stage, dish)
+  const heaps = dish.pieces.filter(isHeap)
   const factor = Math.max(1, MIN_TOTAL_AREA / sumArea(heaps))
-  const sauce = createBlend([...dish.blended, ...selectRoles(dish.pieces, 'cream')])
-  const sauceSides = createBlendSides(sauce)
-  const coating = sauceSides.length > 0 ? undefined : sauce
   const enlarged = heaps.map((heap) =>
     STARCH_ROLES.includes(heap.role) ? heap : { ...heap, area: heap.area * factor },
   )
+  const sauce = createBlend([...dish.blended, ...selectRoles(dish.pieces, 'cream')])
+  const isPlatter =
+    heaps.length > 0 &&
+    heaps.length <= 2 &&
+    sauce.grams < 45 &&
+    selectRoles(heaps, 'bread').length === 0
 
   const setting = drawPlateOrBoard(stage)
   const canvas = stage.canvas.rotateRandomly()
-  if (enlarged.length === 1 && sauceSides.length === 0) {
-    drawMixture(canvas, enlarged, createEllipse(205), {
-      sauce: coating,
-      coverage: 1.4,
-      scale: 1.25,
-    })
-  } else {
-    const sides = [...enlarged.map((heap) => createSingleSide(heap, coating)), ...sauceSides]
-    const centerSide =
-      sides.length >= MIN_CENTERED_SIDE_COUNT
-        ? sides.toSorted((first, second) => first.area - second.area)[0]
-        : undefined
-    const radius = centerSide ? 140 : 56 + sides.length * 15
-    const ringStage = { ...stage, canvas: canvas.moveTo({ scale: sides.length > 2 ? 1.15 : 1.3 }) }
-    drawSides(
-      ringStage,
-      sides.filter((side) => side !== centerSide),
-      { ...FULL_RING, radiusX: radius, radiusY: radius, halfWidth: centerSide ? 80 : 100 },
-    )
-    centerSide?.draw(ringStage, createEllipse(70))
-  }
+  if (isPlatter) drawPlatter(canvas, enlarged, sauce)
+  else drawSeparateHeaps({ ...stage, canvas }, enlarged, sauce)
   drawGarnish(
     canvas,
-    { ...dish, pieces: stage.canvas.selectUndrawn(dish.pieces) },
-    createEllipse(170),
+    { ...dish, pieces: canvas.selectUndrawn(dish.pieces) },
+    createEllipse(175),
+    1.2,
   )
   return setting
 }

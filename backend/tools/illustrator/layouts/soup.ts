@@ -8,7 +8,7 @@ import {
   sumGrams,
 } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
-import { drawDrizzle, drawGarnish } from '../scene/garnish.js'
+import { drawDrizzle, drawGarnish, drawPureeGarnish, drawSpiceDust } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import {
   drawBowl,
@@ -36,7 +36,9 @@ export function drawSoupLayout(stage: Stage, dish: Dish): Setting {
     const drizzle = creams.length > 0 ? creams : oils
     if (drizzle.length > 0) drawDrizzle(canvas, createBlend(drizzle), createEllipse(205), 'spiral')
     const topCanvas = canvas.moveTo({ x: 45 })
-    drawMixture(topCanvas, filling, createEllipse(105, 135), { coverage: 0.9, scale: 0.9 })
+    drawSpiceDust(canvas.moveTo({ x: -70, angle: 1.4 }), dish, createEllipse(120, 50))
+    drawPureeGarnish(topCanvas, dish)
+    drawMixture(topCanvas, filling, createEllipse(115, 150), { coverage: 0.9 })
     drawGarnish(
       topCanvas,
       { ...dish, pieces: omitComponents(dish.pieces, creams) },

@@ -1,5 +1,6 @@
 import { createBlend } from '../dish/blends.js'
 import { type Dish, omitComponents, selectFilling, selectRoles } from '../dish/Dish.js'
+import { isInDishName } from '../dish/recipeText.js'
 import { createEllipse } from '../math/regions.js'
 import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import {
@@ -18,13 +19,18 @@ import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 /** With less liquid than this in a serving, a stew is drawn as a dry curry. */
 const MIN_SAUCE_GRAMS = 25
 const MIN_MASH_GRAMS = 25
+/** A smaller amount of grain is simmered in the stew. */
+const MIN_HEAP_GRAMS = 18
 
 /** In a bowl with its grain or mash, or in the pot with any grain left for a side dish. */
 export function drawStewLayout(stage: Stage, dish: Dish): Setting {
-  const heaps = selectRoles(dish.pieces, 'grain', 'noodle')
+  const heaps = selectRoles(dish.pieces, 'grain', 'noodle').filter(
+    ({ name, grams }) => grams >= MIN_HEAP_GRAMS && !isInDishName(dish.title, name),
+  )
   const mash = createBlend(
     dish.blended.filter(
-      ({ role, grams }) => (role === 'starch' || role === 'flour') && grams > MIN_MASH_GRAMS,
+      ({ name, role, grams }) =>
+        (role === 'starch' || name === 'polenta') && grams > MIN_MASH_GRAMS,
     ),
   )
   const filling = omitComponents(selectFilling(dish.pieces), heaps)

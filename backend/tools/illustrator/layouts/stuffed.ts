@@ -10,16 +10,17 @@ import type { Color } from '../math/color.js'
 import {
   createBox,
   createEllipse,
-  getPolarPoint,
+  listRingPositions,
   type Outline,
   type Point,
 } from '../math/regions.js'
-import { TAU } from '../math/scalar.js'
 import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPlate, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
 import { createShell } from '../shapes/bakes.js'
 import { createLiquid } from '../shapes/liquids.js'
+import { drawPattiesLayout } from './patties.js'
+import { drawWrapLayout, ROLLS_PATTERN } from './wrap.js'
 
 interface ShellForm {
   outline: Outline
@@ -47,12 +48,12 @@ const OVAL_SHELL: ShellForm = { ...PEPPER_SHELL, outline: createEllipse(160, 112
 const ROUND_SHELL: ShellForm = {
   outline: createEllipse(112),
   lobeDepth: 0,
-  positions: [0, 1, 2].map((index) => getPolarPoint((index * TAU) / 3, 132)),
+  positions: listRingPositions(3, 132),
 }
 const SMALL_SHELL: ShellForm = {
   outline: createEllipse(92, 68),
   lobeDepth: 0,
-  positions: [0, 1, 2, 3, 4].map((index) => getPolarPoint((index * TAU) / 5, 152)),
+  positions: listRingPositions(5, 152),
 }
 
 /** Shell colours of ingredients whose pieces do not show their skin. */
@@ -75,6 +76,8 @@ function chooseShellForm(name: string): ShellForm {
 /** The recipe's first ingredient is the shell. */
 export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
   const shell = dish.firstComponent
+  if (shell.role === 'flour') return drawPattiesLayout(stage, dish)
+  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(stage, dish)
   const { outline, lobeDepth, positions } = chooseShellForm(shell.name)
   const palette = { ...shell.palette, skin: SHELL_SKINS[shell.name] ?? shell.palette.skin }
   const portion = divideDish(

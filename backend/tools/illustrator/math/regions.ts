@@ -27,6 +27,10 @@ export function getPolarPoint(angle: number, distance: number): Point {
   return { x: Math.cos(angle) * distance, y: Math.sin(angle) * distance }
 }
 
+export function listRingPositions(count: number, radius: number): Point[] {
+  return Array.from({ length: count }, (_, index) => getPolarPoint((index * TAU) / count, radius))
+}
+
 function shrinkExtent(extent: number, margin: number): number {
   return Math.max(MIN_SAMPLE_EXTENT, extent - margin)
 }

@@ -24,6 +24,13 @@ export class Material {
     this.blue += ((color & 255) / 255 - this.blue) * weight
   }
 
+  /** Multiplies by `color`, as a translucent film does. */
+  stainColor(color: Color, amount: number): void {
+    this.red *= 1 + ((color >> 16) / 255 - 1) * amount
+    this.green *= 1 + (((color >> 8) & 255) / 255 - 1) * amount
+    this.blue *= 1 + ((color & 255) / 255 - 1) * amount
+  }
+
   scaleColor(factor: number): void {
     this.red *= factor
     this.green *= factor

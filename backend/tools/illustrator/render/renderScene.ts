@@ -4,8 +4,8 @@ import { lightField, RGB_CHANNEL_COUNT } from './lightField.js'
 import type { Placement } from './Placement.js'
 import { rasterizeScene } from './rasterizeScene.js'
 
-export const IMAGE_WIDTH = 720
-export const IMAGE_HEIGHT = 540
+const IMAGE_WIDTH = 720
+const IMAGE_HEIGHT = 540
 const WEBP_QUALITY = 70
 
 /** Returns the bytes of a WebP file. */

@@ -1,9 +1,18 @@
 import { type Blend, createBlend } from '../dish/blends.js'
-import { type Component, type Dish, selectRoles, sumArea } from '../dish/Dish.js'
+import {
+  type Component,
+  type Dish,
+  findHeaviest,
+  omitRoles,
+  selectRoles,
+  sumArea,
+  sumGrams,
+} from '../dish/Dish.js'
 import { createEllipse, getPolarPoint, type Outline, type Region } from '../math/regions.js'
 import { clamp, GOLDEN_ANGLE } from '../math/scalar.js'
 import { createDrizzle, createDust, createLiquid } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
+import { fitBatches } from './mixture.js'
 import { type Batch, createBatch, drawPiece, scatterBatches, type Spot } from './scatter.js'
 
 const MAX_TOPPING_COVERAGE = 0.16
@@ -14,7 +23,14 @@ const CHOPPED_HERB_PER_SPRIG = 4
 const AREA_PER_SPECK = 2400
 /** Lighter amounts of a cream are drizzled. */
 const MIN_DOLLOP_GRAMS = 14
-const DUSTED_SPICES = ['ground cinnamon', 'cocoa powder', 'paprika', 'smoked paprika']
+const MIN_TOPPED_GRAMS = 8
+const DUSTED_SPICES = [
+  'ground cinnamon',
+  'ground nutmeg',
+  'cocoa powder',
+  'paprika',
+  'smoked paprika',
+]
 
 export function drawHerbs(
   canvas: Canvas,
@@ -138,4 +154,15 @@ export function drawCitrus(canvas: Canvas, { pieces }: Dish): void {
     drawPiece(canvas, citrus, { angle: canvas.random.getJitter(0.4) })
     if (citrus.unitCount >= 0.5) drawPiece(canvas, citrus, { x: 30, y: -26, angle: 0.7 })
   }
+}
+
+/** A few whole pieces of what a purée is made of, so that a dish without toppings is recognisable. */
+export function drawPureeGarnish(canvas: Canvas, { pieces, blended }: Dish): void {
+  if (sumGrams(omitRoles(pieces, 'citrus', 'cream', 'herb')) >= MIN_TOPPED_GRAMS) return
+  const shaped = selectRoles(blended, 'fruit', 'vegetable', 'pulse', 'topping')
+  const source = findHeaviest(shaped.filter(({ isInTitle }) => isInTitle)) ?? findHeaviest(shaped)
+  const outline = createEllipse(70, 105)
+  if (source)
+    scatterBatches(canvas, fitBatches([source], outline.area * 0.6), outline, { sinkRatio: 0.15 })
+  drawHerbs(canvas, blended, createEllipse(130))
 }

@@ -1,6 +1,5 @@
 import { getPieceForm } from '../appearance/pieceForms.js'
-import { convertToCoating } from '../dish/blends.js'
-import { type Component, omitComponents, selectRoles, sumArea } from '../dish/Dish.js'
+import { type Component, omitComponents, omitRoles, selectRoles, sumArea } from '../dish/Dish.js'
 import { deepenColor, mixColors } from '../math/color.js'
 import { createEllipse, getPolarPoint, type Outline } from '../math/regions.js'
 import { clamp, GOLDEN_ANGLE } from '../math/scalar.js'
@@ -22,11 +21,12 @@ const MAX_PROTEIN_FILL_FACTOR = 3
 const DEFAULT_COVERAGE = 1.9
 /** Pieces on top of grain or noodles cover only this much, which leaves the starch visible. */
 const COVERAGE_OVER_STARCH = 0.48
+const COVERAGE_RATIO_OVER_LEAVES = 0.46
 const MAX_PROTEIN_COVERAGE = 0.45
 const MIN_HEAPED_COVERAGE = 1.7
-const SHORT_PASTA_SPREAD_FACTOR = 2.8
+const SHORT_PASTA_SPREAD_FACTOR = 2.4
 
-export interface MixtureStyle extends PieceStyle {
+interface MixtureStyle extends PieceStyle {
   /** How many times the pieces cover the outline. */
   coverage?: number
 }
@@ -73,11 +73,11 @@ function drawUnderlay(
     sumArea(components) * MAX_FILL_FACTOR < outline.area * 1.3
   )
     return
-  const coating = sauce && convertToCoating(sauce)
+  const coating = sauce?.coating
   const color = coating
     ? mixColors(largest.blendColor, coating.color, coating.amount)
     : largest.blendColor
-  const underlay = createEllipse(outline.extentX * 0.84, outline.extentY * 0.84)
+  const underlay = scaleEllipse(outline, 0.84)
   canvas.place(createMound(deepenColor(color, 1.5), underlay, outline.extentY * 0.13))
 }
 
@@ -108,32 +108,26 @@ export function fitDisc(components: readonly Component[], maxRadius: number): Ou
   )
 }
 
-/** Tosses any components together: leaves below, then starch, vegetables, protein and eggs. */
-export function drawMixture(
-  canvas: Canvas,
-  components: readonly Component[],
-  outline: Outline,
-  style: MixtureStyle = {},
-): Spot[] {
-  const { coverage = DEFAULT_COVERAGE, scale = 1 } = style
-  const heaps = selectRoles(components, 'grain', 'noodle')
-  const leaves = components.filter(isRawLeaf)
-  const proteins = selectRoles(components, 'protein')
-  const eggs = selectRoles(components, 'egg')
-  const others = omitComponents(components, [...heaps, ...leaves, ...proteins, ...eggs])
-  const heapArea = Math.min(sumArea(heaps) * SPREAD_FACTOR, outline.area * 0.92)
-  const heapRatio = heapArea / outline.area
+function scaleEllipse({ extentX, extentY }: Outline, factor: number): Outline {
+  return createEllipse(extentX * factor, extentY * factor)
+}
 
-  if (coverage >= MIN_HEAPED_COVERAGE && heaps.length === 0)
-    drawUnderlay(canvas, components, outline, style)
-  drawLeafBed(canvas, fitBatches(leaves, outline.area * coverage * 0.7, scale), outline, style)
-  if (heapRatio > 0.25)
-    scatterBatches(
-      canvas,
-      fitBatches(others, outline.area * (1.1 - heapRatio), scale),
-      outline,
-      style,
-    )
+/** Draws grain or noodles at their own size on a layer of `pieces`, and returns the whole bed. */
+function drawStarchBed(
+  canvas: Canvas,
+  heaps: readonly Component[],
+  pieces: readonly Component[],
+  outline: Outline,
+  style: PieceStyle,
+): Outline {
+  const heapArea = Math.min(sumArea(heaps) * SPREAD_FACTOR, outline.area * 0.92)
+  const bed = scaleEllipse(outline, clamp(Math.sqrt(heapArea / outline.area) + 0.2, 0.8, 1))
+  scatterBatches(
+    canvas,
+    fitBatches(pieces, Math.min(bed.area * 1.3, (bed.area - heapArea) * 3.5), style.scale),
+    bed,
+    style,
+  )
   for (const heap of heaps.toSorted((first, second) => second.area - first.area)) {
     drawStarchHeap(
       canvas,
@@ -143,49 +137,74 @@ export function drawMixture(
       style,
     )
   }
+  return scaleEllipse(bed, 0.94)
+}
 
-  const bedCoverage =
-    heapRatio > 0.25 ? COVERAGE_OVER_STARCH : leaves.length > 0 ? coverage * 0.46 : coverage
-  const topOutline =
-    leaves.length > 0 ? createEllipse(outline.extentX * 0.88, outline.extentY * 0.88) : outline
-  const targetArea = topOutline.area * Math.min(coverage, bedCoverage)
-  const proteinShare = sumArea(proteins) / (sumArea([...proteins, ...others]) || 1)
-  const proteinCap =
-    (proteinShare > 0.75 && leaves.length === 0) || proteins.some(({ form }) => form === 'curd')
-      ? coverage
-      : MAX_PROTEIN_COVERAGE
-  const proteinArea = Math.min(
-    targetArea * Math.max(0.3, proteinShare),
-    topOutline.area * proteinCap,
+/** Covers `outline` with `coverage` layers of pieces: the finest first and large protein last. */
+function drawTopLayer(
+  canvas: Canvas,
+  components: readonly Component[],
+  outline: Outline,
+  coverage: number,
+  style: PieceStyle,
+): void {
+  const proteins = selectRoles(components, 'protein')
+  const proteinShare = sumArea(proteins) / (sumArea(components) || 1)
+  const isMostlyProtein = proteinShare > 0.75 || proteins.some(({ form }) => form === 'curd')
+  const proteinCoverage = Math.min(
+    coverage * Math.max(0.3, proteinShare),
+    isMostlyProtein ? coverage : MAX_PROTEIN_COVERAGE,
   )
-  const otherBatches = fitBatches(
-    others,
-    targetArea - (proteins.length > 0 ? proteinArea * 0.7 : 0),
-    scale,
-  )
-  const proteinBatches = fitBatches(proteins, proteinArea, scale)
-  // Mince and curds would bury the vegetables if they were drawn last.
-  const isFine = ({ component }: Batch) => ['mince', 'curd', 'crumble'].includes(component.form)
-  const isSmall = ({ component }: Batch) =>
-    component.form === 'lentil' || component.form === 'crumb'
-  scatterBatches(canvas, otherBatches.filter(isSmall), topOutline, style)
-  scatterBatches(
-    canvas,
-    [...otherBatches.filter((batch) => !isSmall(batch)), ...proteinBatches.filter(isFine)],
-    topOutline,
-    style,
-  )
-  const innerOutline = createEllipse(topOutline.extentX * 0.92, topOutline.extentY * 0.92)
-  scatterBatches(
-    canvas,
-    proteinBatches.filter((batch) => !isFine(batch)),
-    innerOutline,
-    style,
-  )
+  const otherCoverage = coverage - (proteins.length > 0 ? proteinCoverage * 0.7 : 0)
+  const batches = [
+    ...fitBatches(omitComponents(components, proteins), outline.area * otherCoverage, style.scale),
+    ...fitBatches(proteins, outline.area * proteinCoverage, style.scale),
+  ]
+  const getLayer = ({ component: { role, form } }: Batch) => {
+    if (form === 'lentil' || form === 'crumb') return 'bottom'
+    // Mince and curds would bury the vegetables if they were drawn last.
+    return role === 'protein' && !['mince', 'curd', 'crumble'].includes(form) ? 'top' : 'middle'
+  }
+  for (const layer of ['bottom', 'middle', 'top']) {
+    const layerBatches = batches.filter((batch) => getLayer(batch) === layer)
+    scatterBatches(canvas, layerBatches, scaleEllipse(outline, layer === 'top' ? 0.92 : 1), style)
+  }
+}
+
+/** Tosses any components together, and returns the spots that garnish must leave free. */
+export function drawMixture(
+  canvas: Canvas,
+  components: readonly Component[],
+  outline: Outline,
+  style: MixtureStyle = {},
+): Spot[] {
+  const { coverage = DEFAULT_COVERAGE, scale = 1 } = style
+  const heaps = selectRoles(components, 'grain', 'noodle')
+  const leaves = components.filter(isRawLeaf)
+  const eggs = selectRoles(components, 'egg')
+  const pieces = omitComponents(components, [...heaps, ...leaves, ...eggs])
+
+  if (coverage >= MIN_HEAPED_COVERAGE && heaps.length === 0)
+    drawUnderlay(canvas, components, outline, style)
+  drawLeafBed(canvas, fitBatches(leaves, outline.area * coverage * 0.7, scale), outline, style)
+  if (heaps.length > 0) {
+    const bed = drawStarchBed(canvas, heaps, omitRoles(pieces, 'protein'), outline, style)
+    drawTopLayer(canvas, pieces, bed, Math.min(coverage, COVERAGE_OVER_STARCH), style)
+  } else if (leaves.length > 0) {
+    drawTopLayer(
+      canvas,
+      pieces,
+      scaleEllipse(outline, 0.88),
+      coverage * COVERAGE_RATIO_OVER_LEAVES,
+      style,
+    )
+  } else {
+    drawTopLayer(canvas, pieces, outline, coverage, style)
+  }
   return scatterBatches(
     canvas,
     eggs.map((egg) => createBatch(egg)),
-    innerOutline,
+    scaleEllipse(outline, 0.86),
     { scale },
   )
 }

@@ -1,6 +1,7 @@
 import { getPieceForm } from '../appearance/pieceForms.js'
-import { type Blend, convertToCoating } from '../dish/blends.js'
+import type { Blend } from '../dish/blends.js'
 import type { Component } from '../dish/Dish.js'
+import { getLuma } from '../math/color.js'
 import type { Random } from '../math/Random.js'
 import type { Point, Region } from '../math/regions.js'
 import { clamp, getLength, TAU } from '../math/scalar.js'
@@ -49,12 +50,18 @@ export function createBatch(component: Component, factor = 1, scale = 1): Batch 
   }
 }
 
-/** Salad vegetables and whole eggs are added last, so sauce does not cover them. */
-function getCoating({ role, isCooked }: Component, sauce: Blend): Coating {
-  const { color, amount } = convertToCoating(sauce)
-  if (role === 'egg') return { color, amount: 0 }
-  const isGreen = role === 'leaf' || (role === 'vegetable' && !isCooked)
-  return { color, amount: amount * (isGreen ? 0.3 : role === 'vegetable' ? 0.6 : 1) }
+/** Pale food takes the colour of a sauce; leaves, raw vegetables and whole eggs hardly do. */
+function getAbsorption({ role, isCooked, palette }: Component): number {
+  if (role === 'egg') return 0
+  if (getLuma(palette.color) < 0.4) return 0.4
+  if (role === 'leaf' || (role === 'vegetable' && !isCooked)) return 0.3
+  if (role === 'vegetable') return getLuma(palette.color) > 0.75 ? 1.3 : 0.6
+  return role === 'protein' && getLuma(palette.color) < 0.93 ? 0.65 : 1
+}
+
+function getCoating(component: Component, sauce: Blend): Coating {
+  const { color, amount } = sauce.coating
+  return { color, amount: amount * getAbsorption(component) }
 }
 
 function getBrowning({ role, isCooked, isBrowned }: Component): number {

@@ -8,7 +8,7 @@ import { createBoard, createHandle, createVessel, type Glaze } from '../shapes/v
 import type { Canvas } from './Canvas.js'
 import { CAST_IRON, type Theme } from './themes.js'
 
-export const PLATE_RADIUS = 286
+const PLATE_RADIUS = 286
 /** Radius of the area that food can cover on a plate, or in a bowl or pan. */
 export const FOOD_RADIUS = 246
 /** Elevation of the surface of a liquid in a bowl or pan. */

@@ -34,7 +34,7 @@ export interface Side {
 }
 
 /** An elliptical band, or part of one, along which sides are arranged. */
-export interface Ring {
+interface Ring {
   radiusX: number
   radiusY: number
   halfWidth: number
@@ -215,7 +215,7 @@ export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): voi
 }
 
 /** The far half of a plate whose centrepiece lies towards +y. */
-export const FAR_SIDE_RING: Ring = {
+const FAR_SIDE_RING: Ring = {
   radiusX: 152,
   radiusY: 138,
   halfWidth: 110,

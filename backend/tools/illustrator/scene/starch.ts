@@ -1,4 +1,3 @@
-import { convertToCoating } from '../dish/blends.js'
 import type { Component } from '../dish/Dish.js'
 import { deepenColor, mixColors } from '../math/color.js'
 import { createEllipse, createEllipseOfArea, getPolarPoint } from '../math/regions.js'
@@ -26,7 +25,7 @@ export function drawGrainHeap(
   style: PieceStyle = {},
 ): void {
   const outline = createEllipseOfArea(area, aspect)
-  const coating = style.sauce && convertToCoating(style.sauce)
+  const coating = style.sauce?.coating
   const underlayColor = coating
     ? mixColors(grain.palette.accent, coating.color, coating.amount)
     : grain.palette.accent
@@ -50,7 +49,7 @@ export function drawNoodleNest(
   const { random } = canvas
   const nestRadius = Math.sqrt(area / Math.PI)
   const bundleCount = Math.max(6, Math.round(area / AREA_PER_BUNDLE))
-  const finish = { coating: sauce && convertToCoating(sauce) }
+  const finish = { coating: sauce?.coating }
   const depicts = [noodle, ...(sauce?.components ?? [])]
   canvas.place(
     createMound(deepenColor(noodle.palette.color, 1.5), createEllipse(nestRadius * 0.9), 16),
@@ -95,7 +94,7 @@ const MAX_SIDE_BREAD_COUNT = 4
 
 /** Bread beside a dish, in as many pieces as a serving has. */
 export function drawBreadPieces(canvas: Canvas, bread: Component, maxLength: number): void {
-  if (bread.form === 'flatbread') return drawFan(canvas, bread, maxLength)
+  if (bread.form === 'flatbread') return drawFan(canvas, bread, maxLength, { scale: 1.2 })
   const count = clamp(Math.round(bread.unitCount), 1, MAX_SIDE_BREAD_COUNT)
   const scale =
     bread.form === 'breadSlice' ? SIDE_BREAD_SCALE * Math.sqrt(Math.min(1, bread.unitCount)) : 1

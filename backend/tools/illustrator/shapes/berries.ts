@@ -62,7 +62,7 @@ export function createTaperedHalf({ color, accent, skin }: Palette, random: Rand
       const core = getLength((x + 6) / 1.5, y * 1.7) / radius
       const fibre = smoothStep(0.2, 0.8, ray) * smoothStep(0.95, 0.5, distance)
       material.setSurface(color, 0.8)
-      material.mixColor(accent, smoothStep(0.95, 0.5, distance) * 0.8)
+      material.mixColor(accent, smoothStep(0.85, 0.62, distance) * 0.9)
       material.mixColor(STRAWBERRY_CORE, fibre * 0.5 + smoothStep(0.72, 0.3, core) * 0.6)
       material.mixColor(accent, smoothStep(0.3, 0.05, core) * 0.7)
       material.mixColor(skin, smoothStep(0.84, 0.92, distance))

@@ -95,9 +95,9 @@ export function createLiquid(options: LiquidOptions, random: Random): Shape {
         height += 18 * (1 - distance * distance)
       }
       if (consistency === 'seeded') {
-        const cell = sampleCells(x * 0.1 + offset, y * 0.1)
-        material.mixColor(CHIA_SEED, smoothStep(0.26, 0.14, cell) * (0.55 + grain * 0.5))
-        height -= cell * 1.2
+        const seed = sampleSpecks(x * 0.3 + offset, y * 0.3, 0.58)
+        material.mixColor(CHIA_SEED, seed * (0.45 + grain * 0.4))
+        height += seed * 0.5
       }
       if (hasOil) {
         const oil = smoothStep(-0.5, -0.85, wave + noise * 0.5)

@@ -22,7 +22,7 @@ export function createMeatSlice({ color, accent, skin }: Palette, random: Random
       if (inset < 0) return OUTSIDE
       const fibre = sampleFractal(x * 0.1 + y * 0.07 + offset, y * 0.42 - x * 0.2)
       const grain = sampleFractal(x * 0.3 + offset, y * 0.3)
-      const crust = Math.max(smoothStep(-2, -8, x + noise * 5), smoothStep(5, 1, inset) * 0.7)
+      const crust = Math.max(smoothStep(2, -4, x + noise * 5), smoothStep(5, 1, inset) * 0.7)
       material.setSurface(color, 0.35 + crust * 0.4)
       material.scaleColor(1 + fibre * 0.05)
       material.mixColor(accent, crust * (0.95 + noise * 0.4))

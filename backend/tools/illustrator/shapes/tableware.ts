@@ -7,8 +7,8 @@ import { OUTSIDE, SCENE_WIDTH, type Shape } from '../render/Placement.js'
 const CHOPSTICK_WOOD = 0xcfa068
 const SKEWER_WOOD = 0xd9b47a
 
-export type TableFinish = 'plaster' | 'planks' | 'tiles'
-export type NapkinPattern = 'border' | 'stripes' | 'check'
+type TableFinish = 'plaster' | 'planks' | 'tiles'
+type NapkinPattern = 'border' | 'stripes' | 'check'
 export type Utensil = 'fork' | 'spoon' | 'chopsticks'
 
 export function createTable(color: Color, finish: TableFinish): Shape {

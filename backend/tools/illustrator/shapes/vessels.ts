@@ -5,7 +5,7 @@ import type { Outline } from '../math/regions.js'
 import { clamp, getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 
-export const VESSEL_FLOOR_HEIGHT = 16
+const VESSEL_FLOOR_HEIGHT = 16
 const RIM_WIDTH = 12
 const GLAZE_SPECK = 0x7a6248
 const GLASS_TINT = 0xf2faf6
@@ -18,7 +18,7 @@ export interface Glaze {
   gloss: number
 }
 
-export interface VesselOptions {
+interface VesselOptions {
   outline: Outline
   glaze: Glaze
   depth: number

@@ -1,15 +1,14 @@
 import { getPieceForm } from '../../appearance/pieceForms.js'
 import { createBatter, createBlend } from '../../dish/blends.js'
 import { type Component, type Dish, divideComponents, omitRoles, sumArea } from '../../dish/Dish.js'
-import { createEllipse, getPolarPoint, type Outline, type Point } from '../../math/regions.js'
-import { TAU } from '../../math/scalar.js'
+import { createEllipse, type Outline, type Point } from '../../math/regions.js'
 import type { Canvas } from '../../scene/Canvas.js'
 import { drawHerbs } from '../../scene/garnish.js'
 import { fitBatches } from '../../scene/mixture.js'
 import { scatterBatches } from '../../scene/scatter.js'
 import { type BakeOptions, createBake } from '../../shapes/bakes.js'
 
-type Mold = Pick<BakeOptions, 'thickness' | 'bevel' | 'roughness'> & {
+export type Mold = Pick<BakeOptions, 'thickness' | 'bevel' | 'roughness'> & {
   outline: Outline
   pieceScale: number
 }
@@ -43,10 +42,6 @@ export function drawBatchItem(canvas: Canvas, dish: Dish, mold: Mold, itemCount:
     { sinkRatio: 0.22, scale: pieceScale },
   )
   drawHerbs(canvas, divideComponents(dish.pieces, itemCount), outline, 0.7)
-}
-
-export function listRingPositions(count: number, radius: number): Point[] {
-  return Array.from({ length: count }, (_, index) => getPolarPoint((index * TAU) / count, radius))
 }
 
 export function listGridPositions(columnSpacing: number, rowSpacing: number): Point[] {

@@ -12,7 +12,7 @@ import { deepenColor } from '../../math/color.js'
 import { createEllipse, createSector, getPolarPoint } from '../../math/regions.js'
 import { clamp, sumBy } from '../../math/scalar.js'
 import type { Canvas } from '../../scene/Canvas.js'
-import { drawGarnish, drawSpiceDust } from '../../scene/garnish.js'
+import { drawGarnish, drawPureeGarnish, drawSpiceDust } from '../../scene/garnish.js'
 import { fitBatches } from '../../scene/mixture.js'
 import { createBatch, drawFan, scatterBatches } from '../../scene/scatter.js'
 import {
@@ -30,7 +30,7 @@ const SECTION_ARC = 4.3
 const LUMP_AREA = 95000
 
 /** Arranges each larger topping in its own sector and sprinkles the rest. */
-export function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
+function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
   const solids = omitRoles(dish.pieces, 'herb', 'cream', 'citrus', 'bread')
   const sections = solids.filter(
     ({ area, form }) => area >= MIN_SECTION_AREA && form !== 'smallRing',
@@ -100,6 +100,7 @@ export function drawBreakfastBowl(
   drawBowl(stage)
   const canvas = drawLiquidFill(stage.canvas, body, consistency).rotateRandomly()
   if (consistency === 'oats') drawLumps(canvas, body)
+  drawPureeGarnish(canvas.moveTo({ x: -50, scale: 1.25 }), dish)
   drawBowlToppings(
     canvas,
     { ...dish, pieces: omitComponents(dish.pieces, bodyParts) },

@@ -1,4 +1,4 @@
-import { type Blend, createBatter, createBlend } from '../../dish/blends.js'
+import { type Batter, type Blend, createBatter, createBlend } from '../../dish/blends.js'
 import {
   type Component,
   type Dish,
@@ -15,7 +15,7 @@ import { createBlendSides, groupSides, type Side } from '../../scene/sides.js'
 
 /** Splits the blended ingredients into the mixture that is shaped and the sauce served with it. */
 export function splitMixture(dish: Dish): {
-  mixture: ReturnType<typeof createBatter>
+  mixture: Batter
   sauce: Blend
   accompaniments: Component[]
 } {

@@ -1,5 +1,5 @@
 import type { Blend } from '../../dish/blends.js'
-import { type Component, divideComponents, omitRoles, selectRoles } from '../../dish/Dish.js'
+import { type Component, omitRoles, selectRoles } from '../../dish/Dish.js'
 import { createEllipse, type Outline } from '../../math/regions.js'
 import type { Canvas } from '../../scene/Canvas.js'
 import { fitBatches } from '../../scene/mixture.js'
@@ -29,18 +29,23 @@ export function drawSimmeredPieces(
   }
   for (const noodle of selectRoles(components, 'noodle'))
     drawNoodleNest(canvas, noodle, noodle.area * 1.8)
+  const thinSauce = { ...sauce, coating: { ...sauce.coating, amount: sauce.coating.amount * 0.7 } }
   const heapOutline = createEllipse(outline.extentX * 0.9, outline.extentY * 0.9)
-  const lightSauce = { ...sauce, components: divideComponents(sauce.components, 3) }
+
   const proteins = selectRoles(components, 'protein').map((protein) =>
     protein.wholeForm === 'thigh' ? useWholeForm(protein) : protein,
   )
   scatterBatches(canvas, fitBatches(submerged, outline.area * coverage * 0.5), heapOutline, {
-    sauce: lightSauce,
+    sauce: thinSauce,
     sinkRatio: 0.15,
   })
-  const scale = proteins.some(({ form }) => form === 'thigh') ? 0.85 : 1.1
-  const proteinBatches = fitBatches(proteins, outline.area * Math.min(0.3, coverage * 0.4), scale)
-  scatterBatches(canvas, proteinBatches, heapOutline, { sauce: lightSauce, sinkRatio: 0.12, scale })
+  const scale = proteins.some(({ form }) => form === 'thigh') ? 0.9 : 1.2
+  const proteinBatches = fitBatches(proteins, outline.area * Math.min(0.38, coverage * 0.42), scale)
+  scatterBatches(canvas, proteinBatches, heapOutline, {
+    sauce: thinSauce,
+    sinkRatio: 0.08,
+    scale,
+  })
   scatterBatches(
     canvas,
     selectRoles(components, 'egg').map((egg) => createBatch(egg)),
