@@ -1,4 +1,5 @@
 export * from './articles'
+export * from './backup'
 export * from './calendar'
 export * from './glucose'
 export * from './meter'

@@ -1,5 +1,33 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
 import { Screen } from '../../components/Screen'
+import { StateView } from '../../components/StateView'
+import type { ScreenProps } from '../../navigation/routes'
+import { RestoreButton } from './RestoreButton'
 
-export function RestoreOfferScreen() {
-  return <Screen />
+/** A restore stores the profile, which replaces the onboarding navigator with the main one. */
+export function RestoreOfferScreen({ navigation }: ScreenProps<'RestoreOffer'>) {
+  const { t } = useTranslation()
+
+  return (
+    <Screen
+      footer={
+        <>
+          <RestoreButton label={t('backup.restore.title')} />
+          <Button
+            label={t('backup.offer.setUpAsNew')}
+            variant="tonal"
+            onPress={() => navigation.navigate('AboutYouStep')}
+          />
+        </>
+      }
+    >
+      <StateView
+        icon={ArchiveRestore}
+        title={t('backup.offer.title')}
+        message={t('backup.offer.message')}
+      />
+    </Screen>
+  )
 }

@@ -1,0 +1,51 @@
+import Trash from 'lucide-react-native/icons/trash'
+import UserX from 'lucide-react-native/icons/user-x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListCard } from '../../components/Card'
+import { IconTile } from '../../components/IconTile'
+import { ListRow } from '../../components/ListRow'
+import { useDeleteAccount, useDeleteLocalData } from '../../hooks/backup/useDeletion'
+import { AccountDeletedSheet } from './AccountDeletedSheet'
+import { DeletionSheet } from './DeletionSheet'
+
+type DeletionKind = 'deleteLocal' | 'deleteAccount'
+
+export function DeletionRows() {
+  const { t } = useTranslation()
+  const [openKind, setOpenKind] = useState<DeletionKind | null>(null)
+  const deletions = { deleteLocal: useDeleteLocalData(), deleteAccount: useDeleteAccount() }
+  const isAccountDeleted = deletions.deleteAccount.isSuccess
+
+  function openSheet(kind: DeletionKind) {
+    deletions[kind].reset()
+    setOpenKind(kind)
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={t('backup.deleteLocal.row')}
+          titleColor="danger"
+          leading={<IconTile icon={Trash} tone="danger" />}
+          onPress={() => openSheet('deleteLocal')}
+        />
+        <ListRow
+          title={t('backup.deleteAccount.row')}
+          titleColor="danger"
+          leading={<IconTile icon={UserX} tone="danger" />}
+          onPress={() => openSheet('deleteAccount')}
+        />
+      </ListCard>
+      {openKind && !isAccountDeleted && (
+        <DeletionSheet
+          kind={openKind}
+          deletion={deletions[openKind]}
+          onClose={() => setOpenKind(null)}
+        />
+      )}
+      {isAccountDeleted && <AccountDeletedSheet />}
+    </>
+  )
+}

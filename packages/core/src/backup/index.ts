@@ -1,0 +1,2 @@
+export * from './mergeRules'
+export * from './userRecords'
