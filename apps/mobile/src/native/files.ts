@@ -1,7 +1,7 @@
 export interface PdfDocument {
   fileName: string
   html: string
-  /** In points. The margins are part of the HTML. */
+  /** In whole points, as Android requires. The margins are part of the HTML. */
   pageSize: { width: number; height: number }
 }
 

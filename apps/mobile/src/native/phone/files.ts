@@ -33,18 +33,28 @@ export const files: Files = {
 
   async sharePdf({ fileName, html, pageSize }) {
     const file = await prepareExportFile(fileName)
-    const { uri } = await printToFileAsync({ html, ...pageSize })
-    await new File(uri).move(file)
+    // Without textZoom, Android applies the system font scale and the text overflows its pages.
+    const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 })
+    const printedFile = new File(uri)
+    try {
+      await printedFile.move(file)
+    } catch (error) {
+      // It lies outside the export directory, where nothing else would delete it.
+      printedFile.delete()
+      throw error
+    }
     await shareFile(file, 'application/pdf')
   },
 
   async shareTextFile({ fileName, text, mimeType }) {
     const file = await prepareExportFile(fileName)
-    file.write(text)
+    // Bytes, because conversion to a native string may drop a leading byte order mark.
+    file.write(new TextEncoder().encode(text))
     await shareFile(file, mimeType)
   },
 
   async pickFile() {
+    // Providers report JSON under several MIME types, so a filter would hide valid files.
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' })
     return file && { sizeBytes: file.size, readText: () => file.text() }
   },
