@@ -1,1 +1,4 @@
-export {}
+export * from './buildReportCsv'
+export * from './buildReportHtml'
+export * from './paper'
+export * from './report'

@@ -55,7 +55,8 @@ export const files: Files = {
 
   async pickFile() {
     // Providers report JSON under several MIME types, so a filter would hide valid files.
-    const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' })
+    // The native modules take only an array, although the type also allows a string.
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] })
     return file && { sizeBytes: file.size, readText: () => file.text() }
   },
 }
