@@ -1,1 +1,22 @@
-export const learn = {}
+export const learn = {
+  search: 'Search articles',
+  section: 'Topic',
+  sections: {
+    diet: 'Diet',
+    diabetes: 'Diabetes',
+  },
+  startHere: 'Start here',
+  readingTime: '{{minutes}} min read',
+  resultCount_one: '{{count}} article',
+  resultCount_other: '{{count}} articles',
+  noMatches: 'No articles found',
+  noMatchesHint: 'Try another word, such as “fibre” or “feet”.',
+  showAll: 'Show all articles',
+  needsFirstConnection: 'Articles need a first connection.',
+  noArticles: 'No articles yet',
+  noArticlesHint: 'They will appear here as soon as they are published.',
+  updatedOn: 'Updated {{date}}',
+  readNext: 'Read next',
+  notFound: 'This article is no longer available',
+  notFoundHint: 'You’ll find our other articles in the Learn tab.',
+}

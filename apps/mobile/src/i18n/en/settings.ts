@@ -46,6 +46,7 @@ export const settings = {
     privacy: 'Only your message and this address are sent. No reading is attached.',
     send: 'Send message',
     failedTitle: 'Your message wasn’t sent',
+    failedMessage: 'Your text is still here. Try again, or email it to {{address}}.',
     useMailApp: 'Send by email instead',
     mailSubject: 'Steadyfork support',
     sentTitle: 'Message sent',
@@ -75,9 +76,8 @@ export const settings = {
       main: 'Lunch and dinner',
       snack: 'Snack',
     },
-    carbsLimit: '{{carbsG}} g carbs',
-    otherLimits:
-      '{{kcal}} kcal, {{freeSugarsG}} g free sugars, {{satFatG}} g saturates, {{sodiumMg}} mg sodium',
+    limits:
+      '{{carbsG}} g carbohydrate, {{kcal}} kcal, {{freeSugarsG}} g free sugars, {{satFatG}} g saturates, {{sodiumMg}} mg sodium',
     limitsNote:
       'Above 15 g of carbohydrate, a serving also has at least 1 g of fibre for every 10 g. These limits are our own reading of dietary guidance, not an official standard or a personal target.',
     creditsTitle: 'Credits',

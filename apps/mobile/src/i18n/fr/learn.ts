@@ -1,1 +1,22 @@
-export const learn = {}
+export const learn = {
+  search: 'Rechercher un article',
+  section: 'Thème',
+  sections: {
+    diet: 'Alimentation',
+    diabetes: 'Diabète',
+  },
+  startHere: 'Pour commencer',
+  readingTime: '{{minutes}} min de lecture',
+  resultCount_one: '{{count}} article',
+  resultCount_other: '{{count}} articles',
+  noMatches: 'Aucun article trouvé',
+  noMatchesHint: 'Essayez un autre mot, comme « fibres » ou « pieds ».',
+  showAll: 'Voir tous les articles',
+  needsFirstConnection: 'Les articles nécessitent une première connexion.',
+  noArticles: 'Pas encore d’articles',
+  noArticlesHint: 'Ils apparaîtront ici dès leur publication.',
+  updatedOn: 'Mis à jour le {{date}}',
+  readNext: 'À lire ensuite',
+  notFound: 'Cet article n’est plus disponible',
+  notFoundHint: 'Retrouvez nos autres articles dans l’onglet Conseils.',
+}

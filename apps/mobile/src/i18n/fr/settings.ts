@@ -46,6 +46,7 @@ export const settings = {
     privacy: 'Seuls votre message et cette adresse sont envoyés. Aucune mesure n’est jointe.',
     send: 'Envoyer le message',
     failedTitle: 'Votre message n’a pas été envoyé',
+    failedMessage: 'Votre texte est conservé. Réessayez, ou envoyez-le à {{address}}.',
     useMailApp: 'Envoyer plutôt par e-mail',
     mailSubject: 'Assistance Steadyfork',
     sentTitle: 'Message envoyé',
@@ -75,9 +76,8 @@ export const settings = {
       main: 'Déjeuner et dîner',
       snack: 'Collation',
     },
-    carbsLimit: '{{carbsG}} g de glucides',
-    otherLimits:
-      '{{kcal}} kcal, {{freeSugarsG}} g de sucres libres, {{satFatG}} g de graisses saturées, {{sodiumMg}} mg de sodium',
+    limits:
+      '{{carbsG}} g de glucides, {{kcal}} kcal, {{freeSugarsG}} g de sucres libres, {{satFatG}} g de graisses saturées, {{sodiumMg}} mg de sodium',
     limitsNote:
       'Au-delà de 15 g de glucides, une portion apporte aussi au moins 1 g de fibres pour 10 g. Ces limites sont notre propre synthèse des recommandations, pas une norme officielle ni un objectif personnel.',
     creditsTitle: 'Crédits',

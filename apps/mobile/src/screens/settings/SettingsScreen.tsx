@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import Droplet from 'lucide-react-native/icons/droplet'
 import Info from 'lucide-react-native/icons/info'
@@ -13,7 +12,9 @@ import { formatGlucose } from '../../i18n/glucoseText'
 import type { ScreenProps } from '../../navigation/routes'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
+import { DeletionRows } from '../backup/DeletionRows'
 import { AccountCard } from './AccountCard'
+import { BackupRow } from './BackupRow'
 import { DisplayRows } from './DisplayRows'
 import { SettingsRow } from './SettingsRow'
 import { SignOutRow } from './SignOutRow'
@@ -68,13 +69,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </ListCard>
       <SectionHeader title={t('settings.groups.account')} />
       <ListCard>
-        <SettingsRow
-          icon={Archive}
-          title={t('settings.backup')}
-          onPress={() => navigation.navigate('Backup')}
-        />
+        <BackupRow />
         <SignOutRow />
       </ListCard>
+      <DeletionRows />
     </Screen>
   )
 }
