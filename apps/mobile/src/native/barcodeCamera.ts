@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+/** `undetermined` means that the system can show its permission dialog. */
 export type CameraPermission = 'granted' | 'denied' | 'undetermined'
 
 export interface DetectedBarcode {
@@ -11,6 +12,8 @@ export interface DetectedBarcode {
 export interface BarcodeCameraViewProps {
   isTorchOn: boolean
   onDetect: (barcode: DetectedBarcode) => void
+  /** Called when the camera cannot start. */
+  onError: () => void
 }
 
 export interface BarcodeCamera {

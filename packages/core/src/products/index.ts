@@ -1,1 +1,6 @@
+export * from './barcode'
+export * from './estimateGrade'
+export * from './manualProduct'
+export * from './nutrientLevels'
+export * from './productAdvice'
 export * from './scannedProduct'

@@ -1,1 +1,172 @@
-export const scanner = {}
+export const scanner = {
+  scanProduct: 'Scan a product',
+  typeBarcode: 'Type barcode',
+  notFoodBarcode: 'Not a food barcode',
+  per100: 'Per 100 {{unit}}',
+  per100Prepared: 'Per 100 {{unit}}, as prepared',
+  carbsPer100: '{{value, number}} g carbs / 100 {{unit}}',
+  carbsNotGiven: 'Carbs not given',
+  notGiven: 'Not given',
+  kcal: '{{value, number}} kcal',
+  grade: 'Grade {{grade}}',
+  estimatedGrade: 'Estimated grade {{grade}}',
+  estimate: 'Estimate',
+  qualities: {
+    A: 'Very good quality',
+    B: 'Good quality',
+    C: 'Average quality',
+    D: 'Low quality',
+    E: 'Poor quality',
+    unknown: 'No grade',
+  },
+  gradeNotes: {
+    estimate:
+      'Worked out on your phone from five values. It is a rough guide and may differ from a grade on the pack.',
+    missingValues:
+      'A grade needs sugars, saturates, salt, fibre and protein, and not all of them are given.',
+    manualDrink:
+      'Drinks you enter get no grade, because our estimate is made for foods. Look at the sugars instead.',
+  },
+  nutrients: {
+    carbsG: 'Carbohydrate',
+    sugarsG: 'Sugars',
+    fatG: 'Fat',
+    satFatG: 'Saturates',
+    saltG: 'Salt',
+    fibreG: 'Fibre',
+    proteinG: 'Protein',
+    kcal: 'Energy',
+  },
+  levels: {
+    low: 'Low',
+    medium: 'Medium',
+    high: 'High',
+  },
+  advice: {
+    sugary_drink: {
+      title: 'Sugar adds up quickly in a drink.',
+      message: 'Keep to a small glass, or choose water or a sugar-free version.',
+    },
+    mostly_sugar: {
+      title: 'More than half of it is sugar.',
+      message: 'Best kept for now and then, in a small portion.',
+    },
+    high_sugars: {
+      title: 'High in sugars.',
+      message: 'Keep the portion small, or compare it with a less sweet one.',
+    },
+    high_carbs: {
+      title: 'Rich in carbohydrate.',
+      message: 'Starch counts too, and the grade doesn’t show it. Check your portion below.',
+    },
+    high_saturates_and_salt: {
+      title: 'High in saturated fat and salt.',
+      message: 'A small amount goes a long way.',
+    },
+    high_saturates: {
+      title: 'High in saturated fat.',
+      message: 'Smaller amounts are kinder to your heart.',
+    },
+    high_salt: {
+      title: 'High in salt.',
+      message: 'Use a little, or look for a reduced-salt version.',
+    },
+    incomplete: {
+      title: 'Some values are not given.',
+      message: 'Check the pack for carbohydrate, sugars, saturates and salt.',
+    },
+    some_sugars: {
+      title: 'Contains some sugars.',
+      message: 'They count towards the carbohydrate in your meal.',
+    },
+    some_carbs: {
+      title: 'Low in sugars, with some carbohydrate.',
+      message: 'Count your portion as part of the meal.',
+    },
+    low_carbs: {
+      title: 'Low in carbohydrate and sugars.',
+      message: 'It isn’t high in saturated fat or salt either.',
+    },
+  },
+  portion: {
+    title: 'Your portion',
+    carbs: 'of carbohydrate in this portion',
+    size: 'Portion size',
+    presets: 'Common portions',
+    highIn: 'This portion is high in:',
+  },
+  camera: {
+    askingTitle: 'Check a product in the shop',
+    askingMessage: 'Steadyfork needs your camera to read barcodes. No photo is taken or kept.',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      'Steadyfork uses the camera only to read barcodes. Allow it in Settings, or type the number instead.',
+    failedTitle: 'The camera didn’t start',
+    failedMessage: 'Another app may be using it. Try again, or type the number instead.',
+    hint: 'Hold the barcode inside the frame',
+    notFoodHint: 'Look for the one with 8 or 13 digits.',
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
+  },
+  entry: {
+    message: 'Enter the 8 or 13 digits printed under the bars.',
+    label: 'Barcode number',
+    lookUp: 'Look up',
+    tryAsUs: 'Try as a US barcode',
+    twelveDigits:
+      'You typed 12 digits, as on US products. Otherwise, check for a digit to the left of the bars.',
+  },
+  result: {
+    title: 'Product',
+    enteredByYou: 'Entered by you',
+    edit: 'Edit the values',
+    addToList: 'Add to shopping list',
+    allergensTitle: 'Allergens are not checked.',
+    allergensMessage: 'Always read the ingredients on the pack.',
+    saved: 'Saved',
+    savedLabel: 'Saved. Remove from my scans',
+    scanAnother: 'Scan another',
+    notFoundTitle: 'Product not found',
+    notFoundMessage: 'We don’t know {{barcode}} yet. You can enter the values from its label.',
+    enterManually: 'Enter it manually',
+    offlineTitle: 'Needs connection',
+    failedTitle: 'We couldn’t look this up',
+    barcodeKept: 'Barcode {{barcode}} is kept in My scans, so you can try again later.',
+    earlierResult: 'Your earlier result',
+  },
+  form: {
+    title: 'Label values',
+    message: 'Enter it once, and it will be there the next time you scan it.',
+    name: 'Product name',
+    isDrink: 'This is a drink',
+    valuesHint: 'Leave empty what the label doesn’t give.',
+    errors: {
+      name_required: 'Enter the product’s name',
+      value_required: 'Enter at least one value from the label',
+      not_a_number: 'Enter a number, like 4.5',
+      energy_too_high: 'Enter 900 at most. Use the kcal figure, not kJ',
+      weight_too_high: 'Enter 100 g at most',
+      sugars_exceed_carbs: 'Sugars can’t be more than carbohydrate',
+      saturates_exceed_fat: 'Saturates can’t be more than fat',
+      total_too_high: 'Carbohydrate, fat, protein and salt add up to more than 100 g',
+    },
+  },
+  history: {
+    title: 'My scans',
+    emptyTitle: 'No scans yet',
+    emptyMessage:
+      'Products you scan are saved here, so you can look at them again and compare them.',
+    remove: 'Remove {{name}}',
+    removed: 'Removed from My scans',
+    sections: {
+      pending: 'Waiting to be looked up',
+      saved: 'Saved products',
+      selecting: 'Choose two products',
+    },
+  },
+  comparison: {
+    title: 'Compare',
+    fewerCarbs: '{{name}} has {{value, number}} g less carbohydrate per 100 {{unit}}.',
+    sameCarbs: 'Both have the same amount of carbohydrate.',
+  },
+}

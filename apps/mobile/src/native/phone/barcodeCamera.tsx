@@ -1,15 +1,21 @@
-import { Camera, CameraView, type BarcodeType } from 'expo-camera'
+import { Camera, CameraView, type BarcodeType, type PermissionResponse } from 'expo-camera'
 import { StyleSheet } from 'react-native'
-import type { BarcodeCamera, BarcodeCameraViewProps } from '../barcodeCamera'
+import type { BarcodeCamera, BarcodeCameraViewProps, CameraPermission } from '../barcodeCamera'
 
 const PRODUCT_FORMATS = ['ean8', 'ean13', 'upc_a', 'upc_e'] as const satisfies BarcodeType[]
 
-function BarcodeCameraView({ isTorchOn, onDetect }: BarcodeCameraViewProps) {
+// These also appear on packs and shelves. Detecting them lets the app say why they give no result.
+const OTHER_FORMATS: BarcodeType[] = ['code128', 'itf14', 'qr', 'datamatrix']
+
+const SCANNER_SETTINGS = { barcodeTypes: [...PRODUCT_FORMATS, ...OTHER_FORMATS] }
+
+function BarcodeCameraView({ isTorchOn, onDetect, onError }: BarcodeCameraViewProps) {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
-      barcodeScannerSettings={{ barcodeTypes: [...PRODUCT_FORMATS] }}
+      barcodeScannerSettings={SCANNER_SETTINGS}
+      onMountError={onError}
       onBarcodeScanned={({ data, type }) =>
         onDetect({
           text: data,
@@ -20,8 +26,14 @@ function BarcodeCameraView({ isTorchOn, onDetect }: BarcodeCameraViewProps) {
   )
 }
 
+function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
+  if (granted) return 'granted'
+  // Android's status is also `denied` after "Only this time" expires, when only a request helps.
+  return canAskAgain ? 'undetermined' : 'denied'
+}
+
 export const barcodeCamera: BarcodeCamera = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () => convertPermission(await Camera.requestCameraPermissionsAsync()),
   View: BarcodeCameraView,
 }
