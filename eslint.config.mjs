@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js'
 import { defineConfig } from 'eslint/config'
-import tseslint from 'typescript-eslint'
+import { configs as typescriptConfigs } from 'typescript-eslint'
 
 const PRODUCTION_PATTERNS = [
   { group: ['**/dev/**', '**/test/**', '@steadyfork/dev'], message: 'Not shipped with the app.' },
@@ -46,7 +46,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [tseslint.configs.strict.map(({ rules = {} }) => ({ rules }))],
+    extends: [typescriptConfigs.strict.map(({ rules = {} }) => ({ rules }))],
     rules: {
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -63,6 +63,7 @@ test('plan', async ({ app }) => {
   await expect(app.getByRole('button', /Lunch at the café/)).toBeVisible()
   await app.loadSampleData()
   await app.openTab('Plan')
+  await expect(app.getByRole('button', /^Dinner, Wed 13 Jan/)).toBeVisible()
   await captureScreen(app, 'plan')
 
   await app.pressButton(/^Dinner, Wed 13 Jan/)

@@ -1,7 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { useState, type PropsWithChildren, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from '../providers/ThemeProvider'
 import { SIZES, SPACING } from '../theme'
@@ -15,8 +19,9 @@ interface Props extends PropsWithChildren {
   isScrollable?: boolean
   /** Lets the content start under the status bar, with no gutter. */
   isEdgeToEdge?: boolean
-  /** A change scrolls the content to its top. */
+  /** A change scrolls the content to `scrollResetOffset`, by default its top. */
   scrollResetKey?: string | number
+  scrollResetOffset?: number
 }
 
 export function Screen({
@@ -26,6 +31,7 @@ export function Screen({
   isScrollable = true,
   isEdgeToEdge,
   scrollResetKey,
+  scrollResetOffset = 0,
   children,
 }: Props) {
   const { colors } = useTheme()
@@ -34,6 +40,11 @@ export function Screen({
   const bottomPadding = floatingButton
     ? SIZES.floatingClearance
     : SIZES.tabBarOverlap + SPACING.lg + (footer ? 0 : insets.bottom)
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollResetOffset, animated: false })
+  }, [scrollResetKey, scrollResetOffset])
 
   return (
     <View
@@ -46,7 +57,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          key={scrollResetKey}
+          ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

@@ -31,6 +31,7 @@ export const ACCOUNT_MIGRATIONS = [
     generation INTEGER NOT NULL,
     PRIMARY KEY (kind, id)
   ) STRICT;
+  CREATE INDEX catalogueItemsByGeneration ON catalogueItems (kind, generation);
 
   CREATE TABLE syncStates (
     kind TEXT PRIMARY KEY,

@@ -8,8 +8,8 @@ export async function pressControl(
   role: 'button' | 'tab' | 'checkbox' | 'radio' | 'switch',
   name: Name,
 ): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false })
-  fireEvent.press(control)
+  // Finding and pressing in one step leaves no time for a render to replace the control.
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })))
 }
 
 export const pressButton = (name: Name) => pressControl('button', name)

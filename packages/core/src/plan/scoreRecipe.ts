@@ -11,7 +11,7 @@ const PENALTY_PER_CARB_GRAM = 0.25
 const PENALTY_PER_SLOW_MINUTE = 0.08
 const PENALTY_PER_PROTEIN_REPEAT = 0.7
 const SAME_DAY_PROTEIN_PENALTY = 3
-const PENALTY_PER_RECIPE_REPEAT = 3
+const PENALTY_PER_RECIPE_REPEAT = 6
 
 export interface SlotContext {
   date: CalendarDate

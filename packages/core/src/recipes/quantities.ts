@@ -2,6 +2,7 @@ import { roundToDecimals } from '../text'
 import type { Recipe, RecipeIngredient } from './recipe'
 
 const TEASPOONS_PER_TABLESPOON = 3
+const MAX_FRACTIONAL_PIECE_COUNT = 3
 
 const FRACTIONS = [
   { value: 0, glyph: '' },
@@ -51,6 +52,9 @@ export function formatQuantity(
 ): { amount: string; unit: string } {
   if (unit === 'tsp' && readsBetterInTablespoons(quantity)) {
     return { amount: formatFraction(quantity / TEASPOONS_PER_TABLESPOON), unit: 'tbsp' }
+  }
+  if (unit === 'piece' && quantity > MAX_FRACTIONAL_PIECE_COUNT) {
+    return { amount: formatNumber(Math.ceil(roundToDecimals(quantity, 1))), unit }
   }
   if (unit === 'tsp' || unit === 'piece') return { amount: formatFraction(quantity), unit }
 

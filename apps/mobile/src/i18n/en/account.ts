@@ -1,5 +1,5 @@
 export const account = {
-  headline: 'Eat well with type 2 diabetes',
+  headline: 'Eat well with type 2 diabetes',
   valueStatement:
     'Recipes, a weekly plan and a glucose diary you can take to your next appointment.',
   notice:

@@ -16,7 +16,7 @@ export const shopping = {
   aisles: {
     produce: 'Fruit and vegetables',
     meat_fish: 'Meat and fish',
-    dairy: 'Dairy and eggs',
+    dairy: 'Dairy and chilled',
     grocery: 'Grocery',
     frozen: 'Frozen',
     other: 'Other',

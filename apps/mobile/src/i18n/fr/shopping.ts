@@ -16,7 +16,7 @@ export const shopping = {
   aisles: {
     produce: 'Fruits et légumes',
     meat_fish: 'Viandes et poissons',
-    dairy: 'Crèmerie et œufs',
+    dairy: 'Crèmerie et frais',
     grocery: 'Épicerie',
     frozen: 'Surgelés',
     other: 'Autres',

@@ -7,11 +7,11 @@ import { useTheme } from '../../providers/ThemeProvider'
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../theme'
 
 // The texts and the button below need about this much, and the collage takes the rest.
-const RESERVED_HEIGHT = 540
+const RESERVED_HEIGHT = 520
 
 export function WelcomeCollage() {
   const { colors } = useTheme()
-  const height = Math.min(290, Math.max(150, useWindowDimensions().height - RESERVED_HEIGHT))
+  const height = Math.min(340, Math.max(150, useWindowDimensions().height - RESERVED_HEIGHT))
 
   return (
     <View aria-hidden style={[styles.collage, { height }]}>

@@ -12,7 +12,6 @@ import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useAcceptNotice } from '../../hooks/account/useSignIn'
 import type { ScreenProps } from '../../navigation/routes'
-import { SPACING } from '../../theme'
 import { WelcomeCollage } from './WelcomeCollage'
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
@@ -58,6 +57,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
-  headline: { fontSize: 33, lineHeight: 41, paddingRight: SPACING.xl * 2 },
+  headline: { maxWidth: 300, fontSize: 33, lineHeight: 41 },
   notice: { flexDirection: 'row' },
 })

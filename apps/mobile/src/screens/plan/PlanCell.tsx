@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm },
   empty: { borderWidth: 1.5, borderStyle: 'dashed' },
   image: { flex: 1, borderTopLeftRadius: RADIUS.control, borderTopRightRadius: RADIUS.control },
-  title: { paddingHorizontal: 7, paddingTop: SPACING.xs, paddingBottom: 6, flexShrink: 0 },
+  title: { marginHorizontal: 7, marginTop: SPACING.xs, marginBottom: 6, flexShrink: 0 },
   flag: {
     position: 'absolute',
     top: SPACING.xs,

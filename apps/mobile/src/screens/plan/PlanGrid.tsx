@@ -20,6 +20,7 @@ import { EmptyCell, MAX_CELL_FONT_SCALE, MealCell } from './PlanCell'
 
 const MIN_CELL_WIDTH = 88
 const DAY_COLUMN_WIDTH = 48
+export const ROW_HEIGHT = 116
 
 /** Sizes are explicit, because the pinned day column and the scrolling cells must line up. */
 function useGridSizes(slotCount: number) {
@@ -30,7 +31,7 @@ function useGridSizes(slotCount: number) {
   return {
     dayWidth,
     cellWidth: Math.max(MIN_CELL_WIDTH * scale, Math.floor(fittingCellWidth)),
-    rowHeight: 116 * scale,
+    rowHeight: ROW_HEIGHT * scale,
     headingHeight: (slotCount > 3 ? 32 : 18) * scale,
   }
 }

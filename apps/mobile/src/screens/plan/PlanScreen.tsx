@@ -1,4 +1,11 @@
-import { DAYS_PER_WEEK, getWeekRange, shiftRange } from '@steadyfork/core'
+import {
+  DAYS_PER_WEEK,
+  getWeekRange,
+  listDates,
+  shiftRange,
+  type CalendarDate,
+  type DateRange,
+} from '@steadyfork/core'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Copy from 'lucide-react-native/icons/copy'
 import ListChecks from 'lucide-react-native/icons/list-checks'
@@ -7,6 +14,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { FloatingButton } from '../../components/FloatingButton'
 import { TabHeader } from '../../components/Headers'
@@ -19,8 +27,18 @@ import { useCopyPreviousWeek, useFillWeek } from '../../hooks/plan/useWeekPlanni
 import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { useLocale } from '../../providers/LocaleProvider'
 import { useToday } from '../../providers/TodayProvider'
+import { SIZES, SPACING } from '../../theme'
+import { ROW_HEIGHT } from './PlanGrid'
 import { PlanWeek } from './PlanWeek'
 import { WeekSwitcher } from './WeekSwitcher'
+
+const VISIBLE_DAY_COUNT = 4
+
+/** Late in the week, today's row would start below the fold. */
+function getScrollOffset(week: DateRange, today: CalendarDate): number {
+  const dayIndex = listDates(week).indexOf(today)
+  return dayIndex < VISIBLE_DAY_COUNT ? 0 : (dayIndex - 1) * ROW_HEIGHT
+}
 
 export function PlanScreen() {
   const { t } = useTranslation()
@@ -35,25 +53,40 @@ export function PlanScreen() {
   const isPastWeek = weekOffset < 0
 
   const header = (
-    <TabHeader title={t('common.tabs.Plan')}>
-      {weekOffset !== 0 && (
+    <>
+      <TabHeader title={t('common.tabs.Plan')}>
+        {weekOffset !== 0 && (
+          <IconButton
+            icon={CalendarDays}
+            label={t('plan.thisWeek')}
+            onPress={() => setWeekOffset(0)}
+          />
+        )}
         <IconButton
-          icon={CalendarDays}
-          label={t('plan.thisWeek')}
-          onPress={() => setWeekOffset(0)}
+          icon={ScanBarcode}
+          label={t('plan.scan')}
+          onPress={() => navigation.navigate('Scanner')}
         />
-      )}
-      <IconButton
-        icon={ScanBarcode}
-        label={t('plan.scan')}
-        onPress={() => navigation.navigate('Scanner')}
-      />
-      <IconButton
-        icon={ShoppingBasket}
-        label={t('shopping.title')}
-        onPress={() => navigation.navigate('ShoppingList')}
-      />
-    </TabHeader>
+        <IconButton
+          icon={ShoppingBasket}
+          label={t('shopping.title')}
+          onPress={() => navigation.navigate('ShoppingList')}
+        />
+      </TabHeader>
+      <Row isWrapping gap="xs" justify="space-between" style={styles.toolbar}>
+        <WeekSwitcher week={week} onShift={(weekCount) => setWeekOffset(weekOffset + weekCount)} />
+        {!isPastWeek && (
+          <Button
+            isCompact
+            variant="surface"
+            icon={WandSparkles}
+            label={t('plan.fillWeek')}
+            isLoading={fillWeek.isPending}
+            onPress={() => fillWeek.mutate(week)}
+          />
+        )}
+      </Row>
+    </>
   )
   const floatingButton = (
     <FloatingButton
@@ -76,25 +109,21 @@ export function PlanScreen() {
   const isEmptyWeek = plan.data?.entries.length === 0
 
   return (
-    <Screen header={header} floatingButton={floatingButton}>
-      <Row isWrapping gap="xs" justify="space-between">
-        <WeekSwitcher week={week} onShift={(weekCount) => setWeekOffset(weekOffset + weekCount)} />
-        {!isPastWeek && (
-          <Button
-            isCompact
-            variant="surface"
-            icon={WandSparkles}
-            label={t('plan.fillWeek')}
-            isLoading={fillWeek.isPending}
-            onPress={() => fillWeek.mutate(week)}
-          />
-        )}
-      </Row>
+    <Screen
+      header={header}
+      floatingButton={floatingButton}
+      scrollResetKey={week.startDate}
+      scrollResetOffset={plan.isSuccess ? getScrollOffset(week, today) : 0}
+    >
       {isEmptyWeek && copyButton}
-      <QueryState query={plan} skeletonHeights={[116, 116, 116, 116]}>
+      <QueryState query={plan} skeletonHeights={Array(VISIBLE_DAY_COUNT).fill(ROW_HEIGHT)}>
         {(weekPlan) => <PlanWeek week={week} plan={weekPlan} />}
       </QueryState>
       {!isEmptyWeek && copyButton}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.xs },
+})
