@@ -9,7 +9,9 @@ export async function pressControl(
   name: Name,
 ): Promise<void> {
   // Finding and pressing in one step leaves no time for a render to replace the control.
-  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })))
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole(role, { name, disabled: false }))
+  })
 }
 
 export const pressButton = (name: Name) => pressControl('button', name)
