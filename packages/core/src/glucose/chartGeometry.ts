@@ -1,4 +1,4 @@
-import { countDays, DAY_MS, listDates, type CalendarDate, type DateRange } from '../calendar'
+import { addDays, countDays, DAY_MS, type CalendarDate, type DateRange } from '../calendar'
 import { classifyGlucose, type GlucoseSettings, type GlucoseStatus } from './classifyGlucose'
 import { MGDL_PER_MMOL, type GlucoseUnit } from './glucoseUnit'
 import type { GlucoseReading } from './reading'
@@ -72,11 +72,15 @@ function listDateTicks(
   { range, maxDateTickCount }: ChartOptions,
   scaleX: Scale,
 ): ChartGeometry['dateTicks'] {
-  const stepDayCount = Math.ceil(countDays(range) / Math.max(1, maxDateTickCount))
-  // Starting half a step in leaves room for a centred label at the left edge.
-  return listDates(range)
-    .filter((_, index) => index % stepDayCount === Math.floor((stepDayCount - 1) / 2))
-    .map((date) => ({ date, x: scaleX(Date.parse(date) + DAY_MS / 2) }))
+  const dayCount = countDays(range)
+  const stepDayCount = Math.ceil(dayCount / Math.max(1, maxDateTickCount))
+  const tickCount = Math.floor(dayCount / stepDayCount)
+  // Centring the ticks leaves room for half a label at each edge.
+  const firstIndex = Math.floor((dayCount - 1 - (tickCount - 1) * stepDayCount) / 2)
+  return Array.from({ length: tickCount }, (_, index) => {
+    const date = addDays(range.startDate, firstIndex + index * stepDayCount)
+    return { date, x: scaleX(Date.parse(date) + DAY_MS / 2) }
+  })
 }
 
 /** Positions `readings`, whose local dates must be in `options.range`, by their wall-clock time. */

@@ -1,8 +1,8 @@
 import { parseDecimal, roundToDecimals } from '../text'
+import type { GlucoseInputError } from './glucoseInput'
 import { HBA1C_LIMITS, type Hba1cReading, type Hba1cUnit } from './reading'
 
 export type Hba1cValue = Pick<Hba1cReading, 'valuePercent' | 'valueMmolMol'>
-export type Hba1cInputError = 'empty' | 'not_a_number' | 'out_of_range' | 'too_many_decimals'
 
 export const HBA1C_DECIMAL_COUNTS: Record<Hba1cUnit, number> = { percent: 1, mmol_mol: 0 }
 
@@ -15,10 +15,14 @@ export function getHba1cValue({ valuePercent, valueMmolMol }: Hba1cValue, unit: 
   return unit === 'percent' ? valuePercent : (valueMmolMol ?? convertToMmolMol(valuePercent))
 }
 
+export function getOtherHba1cUnit(unit: Hba1cUnit): Hba1cUnit {
+  return unit === 'percent' ? 'mmol_mol' : 'percent'
+}
+
 export function parseHba1cInput(
   text: string,
   unit: Hba1cUnit,
-): { isValid: true; value: Hba1cValue } | { isValid: false; reason: Hba1cInputError } {
+): { isValid: true; value: Hba1cValue } | { isValid: false; reason: GlucoseInputError } {
   if (text.trim() === '') return { isValid: false, reason: 'empty' }
   const value = parseDecimal(text)
   if (value === null) return { isValid: false, reason: 'not_a_number' }

@@ -12,3 +12,8 @@ export function getReadingDate({ takenAt, utcOffsetMinutes }: ReadingTime): Cale
 export function getWallClockMs({ takenAt, utcOffsetMinutes }: ReadingTime): number {
   return Date.parse(takenAt) + utcOffsetMinutes * MINUTE_MS
 }
+
+/** Returns the wall-clock time where the reading was taken, as `07:30`. */
+export function getReadingClockTime(time: ReadingTime): string {
+  return new Date(getWallClockMs(time)).toISOString().slice(11, 16)
+}

@@ -1,3 +1,113 @@
-export function LastReadingCard() {
-  return null
+import { classifyGlucose, getReadingDate, type GlucoseReading } from '@steadyfork/core'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '../../components/Button'
+import { SummaryCard } from '../../components/Card'
+import { Icon } from '../../components/Icon'
+import { QueryState } from '../../components/QueryState'
+import { Column, Row } from '../../components/Stack'
+import { Text } from '../../components/Text'
+import { useRelativeDate } from '../../components/useRelativeDate'
+import { useLastGlucoseReading } from '../../hooks/diary/useReadings'
+import { formatGlucose } from '../../i18n/glucoseText'
+import { useStackNavigation } from '../../navigation/useStackNavigation'
+import { useProfile } from '../../providers/contexts'
+import { useLocale } from '../../providers/LocaleProvider'
+import { useTheme } from '../../providers/ThemeProvider'
+import { useToday } from '../../providers/TodayProvider'
+import { RADIUS, SPACING } from '../../theme'
+import { STATUS_STYLES } from '../diary/readingStyles'
+import { SummaryValue } from '../diary/SummaryValue'
+import { RangeScale } from './RangeScale'
+
+function AddButton({ label }: { label: string }) {
+  const { t } = useTranslation()
+  const navigation = useStackNavigation()
+  return (
+    <Button
+      isCompact
+      variant="onSummary"
+      icon={Plus}
+      label={label}
+      accessibilityLabel={t('diary.addReading')}
+      onPress={() => navigation.navigate('ReadingForm', {})}
+    />
+  )
 }
+
+function LastReading({ reading }: { reading: GlucoseReading }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const locale = useLocale()
+  const profile = useProfile()
+  const today = useToday()
+  const formatRelativeDate = useRelativeDate()
+  const date = getReadingDate(reading)
+  const status = classifyGlucose(reading.valueMgdl, profile)
+  const { icon, summaryColor } = STATUS_STYLES[status]
+  const captionParts = [
+    t('diary.lastReading.title'),
+    date !== today && formatRelativeDate(date, 'short'),
+    locale.formatTime(Date.parse(reading.takenAt), reading.utcOffsetMinutes),
+    t(`diary.contexts.${reading.context}`),
+  ]
+
+  return (
+    <Column gap="xs">
+      <Row isWrapping justify="space-between">
+        <Text variant="label" color="onSummarySecondary" style={styles.caption}>
+          {captionParts.filter(Boolean).join(' · ')}
+        </Text>
+        <Row gap="xs" style={[styles.badge, { backgroundColor: colors[summaryColor] }]}>
+          <Icon icon={icon} size={14} color="onLightFill" strokeWidth={2.6} />
+          <Text variant="captionStrong" color="onLightFill">
+            {t(`diary.statuses.${status}`)}
+          </Text>
+        </Row>
+      </Row>
+      <Row isWrapping justify="space-between">
+        <SummaryValue
+          value={formatGlucose(locale, reading.valueMgdl, profile.glucoseUnit)}
+          unit={t(`common.glucoseUnits.${profile.glucoseUnit}`)}
+          color={status === 'in_range' ? 'onSummary' : summaryColor}
+        />
+        <AddButton label={t('diary.lastReading.add')} />
+      </Row>
+      <RangeScale valueMgdl={reading.valueMgdl} />
+    </Column>
+  )
+}
+
+export function LastReadingCard() {
+  const { t } = useTranslation()
+  const query = useLastGlucoseReading()
+  return (
+    <QueryState query={query} skeletonHeights={[170]}>
+      {(reading) => (
+        <SummaryCard>
+          {reading ? (
+            <LastReading reading={reading} />
+          ) : (
+            <Column gap="md" align="flex-start">
+              <Column gap="xs">
+                <Text variant="heading" color="onSummary">
+                  {t('diary.empty')}
+                </Text>
+                <Text variant="label" color="onSummarySecondary">
+                  {t('diary.lastReading.emptyHint')}
+                </Text>
+              </Column>
+              <AddButton label={t('diary.addReading')} />
+            </Column>
+          )}
+        </SummaryCard>
+      )}
+    </QueryState>
+  )
+}
+
+const styles = StyleSheet.create({
+  caption: { flexGrow: 1, flexBasis: '55%' },
+  badge: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
+})
