@@ -69,43 +69,44 @@ export function chooseForms(
 ): Pick<Component, 'form' | 'wholeForm'> {
   const { role } = appearance
   const usualForm = (isCooked ? appearance.cookedForm : undefined) ?? appearance.form ?? 'speck'
-  const useOnly = (form: FormName) => ({ form, wholeForm: form })
+  const forceForm = (form: FormName) => ({ form, wholeForm: form })
 
-  if (role === 'egg') return useOnly(chooseEggForm(text))
-  if (usualForm === 'mince') return useOnly(chooseMinceForm(text))
+  if (role === 'egg') return forceForm(chooseEggForm(text))
+  if (usualForm === 'mince') return forceForm(chooseMinceForm(text))
   if (usualForm === 'ribbon' && isObjectOf(text.method, keyword, 'chop|dice|snip'))
-    return useOnly('fineDice')
+    return forceForm('fineDice')
   if (usualForm === 'shortPasta' && !/penne/.test(text.title) && /salad/.test(text.title))
-    return useOnly('twistedPasta')
+    return forceForm('twistedPasta')
   if (role === 'protein') {
     const form = chooseProteinForm(usualForm, keyword, text)
     const isCut = form !== usualForm || sharesSentence(text.method, keyword, CUBED_PATTERN)
-    return isCut ? useOnly(form) : { form, wholeForm: appearance.wholeForm ?? form }
+    return isCut ? forceForm(form) : { form, wholeForm: appearance.wholeForm ?? form }
   }
   if (role === 'vegetable' || role === 'fruit' || role === 'starch') {
     if (text.title.includes(`${keyword} fries`) || (role === 'starch' && /chips/.test(text.title)))
-      return useOnly('baton')
+      return forceForm('baton')
     if (SIMMERED_LAYOUTS.includes(text.layout)) {
-      if (usualForm === 'halfRing') return useOnly('fineDice')
+      if (usualForm === 'halfRing') return forceForm('fineDice')
       if (usualForm === 'strip' && !sharesSentence(text.method, keyword, /strips/))
-        return useOnly('dice')
+        return forceForm('dice')
     }
-    if (usualForm === 'floret' && text.title.includes(`${keyword} rice`)) return useOnly('crumb')
+    if (usualForm === 'floret' && /cauliflower (egg-|egg )?(fried )?rice/.test(text.title))
+      return forceForm('crumb')
     if (role === 'starch' && usualForm === 'cube' && isObjectOf(text.method, keyword, 'slice'))
-      return useOnly('slice')
+      return forceForm('slice')
     if (
       role === 'vegetable' &&
       GRATEABLE_FORMS.includes(usualForm) &&
       isObjectOf(text.method, keyword, 'grate|shred|julienne')
     )
-      return useOnly('shred')
+      return forceForm('shred')
     if (isObjectOf(text.method, keyword, 'dice|finely chop')) {
-      if (usualForm === 'halfRing') return useOnly('fineDice')
-      if (usualForm === 'tomatoSlice') return useOnly('softChunk')
-      if (DICEABLE_FORMS.includes(usualForm)) return useOnly('dice')
+      if (usualForm === 'halfRing') return forceForm('fineDice')
+      if (usualForm === 'tomatoSlice') return forceForm('softChunk')
+      if (DICEABLE_FORMS.includes(usualForm)) return forceForm('dice')
     }
     if (usualForm === 'halfRing' && isObjectOf(text.method, keyword, 'chop'))
-      return useOnly('fineDice')
+      return forceForm('fineDice')
   }
   return { form: usualForm, wholeForm: appearance.wholeForm ?? usualForm }
 }

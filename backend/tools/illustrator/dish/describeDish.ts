@@ -6,6 +6,7 @@ import { deepenColor } from '../math/color.js'
 import { chooseForms } from './chooseForm.js'
 import { convertPiece, listShapedPieces } from './conversions.js'
 import { type Component, type Dish, type LayoutName, omitComponents, selectRoles } from './Dish.js'
+import { inferCooking } from './inferCooking.js'
 import { getKeyword, type RecipeText, sharesSentence } from './recipeText.js'
 
 /** Square scene units covered by a gram of food as served. */
@@ -15,10 +16,7 @@ const COOKED_LEAF_BULK = 1.1
 
 const SHAPELESS_ROLES: readonly Role[] = ['liquid', 'flour', 'seasoning']
 const SHAPED_MINCE_FORMS: readonly FormName[] = ['meatball', 'sausage', 'patty']
-const HEAT_PATTERN =
-  /\b(fry|fried|roast|simmer|bake|grill|wilt|boil|steam|cook|char|griddle|sear|melt|soften|blanch|medium heat|high heat)/
-const LEAF_HEAT_PATTERN = new RegExp(`${HEAT_PATTERN.source}|minute|seconds|the pan`)
-const BROWNING_PATTERN = /\b(roast|grill|char\b|charred|griddle|golden|browned)/
+const SAVOURY_PATTERN = /onion|garlic|black pepper|chilli|cumin|soy sauce|tomato|chives|olive oil/
 const SIDE_SALAD_PATTERN = /(with|and) .*(salad|slaw|raita|cacik|kachumber|tzatziki)/
 const SIDE_SALAD_LAYOUTS: readonly LayoutName[] = [
   'gratin',
@@ -33,20 +31,6 @@ const SIDE_SALAD_LAYOUTS: readonly LayoutName[] = [
   'sandwich',
 ]
 
-const COOKED_LAYOUTS: readonly LayoutName[] = [
-  'soup',
-  'stew',
-  'stir_fry',
-  'pasta',
-  'pilaf',
-  'traybake',
-  'gratin',
-  'stuffed',
-  'skillet_eggs',
-  'omelette',
-  'scramble',
-  'muffins',
-]
 /** Here an egg binds the body even if the recipe does not list it as blended. */
 const BATTER_LAYOUTS: readonly LayoutName[] = [
   'omelette',
@@ -72,14 +56,10 @@ function createComponent(
 
   const { role, bulk = 1, pigment = 1 } = appearance
   const keyword = getKeyword(name)
-  const isCooked =
-    !appearance.isRaw &&
-    (COOKED_LAYOUTS.includes(text.layout) ||
-      sharesSentence(text.method, keyword, role === 'leaf' ? LEAF_HEAT_PATTERN : HEAT_PATTERN))
+  const { isCooked, isRoasted } = inferCooking(appearance, keyword, text)
   const colors = (isCooked ? appearance.cookedColors : undefined) ?? appearance.colors
   const [color, accent = deepenColor(color, 1.35), skin = color] = colors
-  const isRoasted =
-    text.layout === 'traybake' || sharesSentence(text.method, keyword, BROWNING_PATTERN)
+
   const forms = chooseForms(appearance, keyword, isCooked, text)
   const leafBulk = forms.form === 'wiltedLeaf' ? COOKED_LEAF_BULK : RAW_LEAF_BULK
   const grams = measured.grams / servings
@@ -94,7 +74,7 @@ function createComponent(
     blendColor: appearance.blendColor ?? color,
     pigment,
     isCooked,
-    isBrowned: isCooked && isRoasted && ['vegetable', 'starch', 'pulse', 'fruit'].includes(role),
+    isBrowned: isRoasted && ['vegetable', 'starch', 'pulse', 'fruit'].includes(role),
     isInTitle: text.title.includes(keyword),
     isSprinkled: role === 'seasoning' && appearance.form !== undefined,
   }
@@ -161,8 +141,6 @@ export function describeDish(recipe: RecipeFile, illustration: Illustration): Di
     firstComponent,
     sideSalad,
     pieces: omitComponents(pieces, sideSalad),
-    isSweet: !/onion|garlic|black pepper|chilli|cumin|soy sauce|tomato|chives|olive oil/.test(
-      components.map(({ name }) => name).join(),
-    ),
+    isSweet: !components.some(({ name }) => SAVOURY_PATTERN.test(name)),
   }
 }

@@ -5,7 +5,7 @@ import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createFlatbread } from '../shapes/breads.js'
-import { drawLoad, findBreadBase } from './parts/breadBase.js'
+import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
 /** The radius of a flatbread of REFERENCE_GRAMS; its area follows its weight. */
 const REFERENCE_RADIUS = 225
@@ -34,7 +34,7 @@ export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
     sumGrams(omitRoles(base.spread.components, 'cream', 'seasoning', 'herb', 'citrus')) >= 20 ||
     /spread/.test(dish.method)
   if (isSpread) {
-    drawLoad(canvas, base, toppingOutline, 1, 0.92)
+    drawBreadFilling(canvas, base, toppingOutline, 1, 0.92)
   } else {
     const occupied = drawMixture(canvas, selectFilling(base.topping.pieces), toppingOutline, {
       coverage: 0.75,

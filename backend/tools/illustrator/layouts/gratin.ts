@@ -25,24 +25,22 @@ import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 const COVERED_DISH_PATTERN =
   /pie\b|topping|crust\b|crumble|lasagne|moussaka|cobbler|crisp\b|pastitsio|parmentier|bobotie|enchilada/
 const MELTING_CHEESE_PATTERN = /Cheddar|Gruyère|mozzarella|Parmesan|pecorino/
+const CRUST_ROLES: readonly Role[] = [
+  'flour',
+  'starch',
+  'grain',
+  'cream',
+  'egg',
+  'bread',
+  'topping',
+  'pulse',
+]
+const CRUST_NAME_PATTERN = /milk|cauliflower|celeriac|swede|squash|parsnip/
 const MIN_CRUST_GRAMS = 15
 
 function isCrustIngredient({ role, name }: Component, isBlended: boolean): boolean {
   if (MELTING_CHEESE_PATTERN.test(name) || name.includes('lasagne')) return true
-  const crustRoles: Role[] = [
-    'flour',
-    'starch',
-    'grain',
-    'cream',
-    'egg',
-    'bread',
-    'topping',
-    'pulse',
-  ]
-  return (
-    isBlended &&
-    (crustRoles.includes(role) || /milk|cauliflower|celeriac|swede|squash|parsnip/.test(name))
-  )
+  return isBlended && (CRUST_ROLES.includes(role) || CRUST_NAME_PATTERN.test(name))
 }
 
 /** A baked dish. A pie has a portion of its crust spooned away, which shows the filling. */

@@ -6,7 +6,7 @@ import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createLeaf } from '../shapes/leaves.js'
 import type { Palette } from '../shapes/palette.js'
-import { type BreadBase, drawLoad } from './parts/breadBase.js'
+import { type BreadBase, drawBreadFilling } from './parts/breadBase.js'
 
 const DEFAULT_CUP: Palette = { color: 0x64ac30, accent: 0xc8e474, skin: 0x64ac30 }
 const CUP_COUNT = 3
@@ -32,7 +32,7 @@ export function drawLettuceCupsLayout(stage: Stage, dish: Dish): Setting {
     const canvas = plateCanvas.moveTo({ ...getPolarPoint(angle, 132), angle: angle + 1.25 })
     const leaf = createLeaf({ ...palette, length: 172, width: 104, ruffle: 0.06 }, canvas.random)
     canvas.place(leaf, { depicts: base.components })
-    drawLoad(canvas.moveTo({ x: -4 }), base, createEllipse(104, 66), CUP_COUNT, 0.68)
+    drawBreadFilling(canvas.moveTo({ x: -4 }), base, createEllipse(104, 66), CUP_COUNT, 0.68)
   }
   drawCitrus(plateCanvas, dish)
   return setting

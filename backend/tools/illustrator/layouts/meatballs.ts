@@ -26,7 +26,7 @@ import { drawStarchHeap } from '../scene/starch.js'
 import { createBake } from '../shapes/bakes.js'
 import { applyFinish } from '../shapes/finishes.js'
 import { createDumpling } from '../shapes/pasta.js'
-import { drawRemainingGarnish, listSides, splitMixture } from './parts/shapedMixture.js'
+import { drawRemainingGarnish, listMixtureSides, splitMixture } from './parts/shapedMixture.js'
 import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
 const MIN_SAUCE_GRAMS = 50
@@ -83,7 +83,7 @@ export function drawMeatballsLayout(stage: Stage, dish: Dish): Setting {
 
   if (sumGrams(selectRoles(sauce.components, 'liquid')) < MIN_SAUCE_GRAMS) {
     drawPlate(stage)
-    const canvas = drawSidesBehind(stage, listSides(dish, accompaniments, sauce), 78)
+    const canvas = drawSidesBehind(stage, listMixtureSides(dish, accompaniments, sauce), 78)
     drawBalls(
       canvas,
       dish,

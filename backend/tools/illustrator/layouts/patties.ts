@@ -14,7 +14,7 @@ import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
 import { drawSidesBehind } from '../scene/sides.js'
 import { createBake } from '../shapes/bakes.js'
 import { createDumpling } from '../shapes/pasta.js'
-import { drawRemainingGarnish, listSides, splitMixture } from './parts/shapedMixture.js'
+import { drawRemainingGarnish, listMixtureSides, splitMixture } from './parts/shapedMixture.js'
 
 const PASTY_PATTERN =
   /samosa|empanada|past(y|ies)|triangle|parcel|calzone|turnover|fatayer|b[oö]rek/
@@ -47,12 +47,12 @@ function listPattyPositions(title: string, hasSides: boolean): Point[] {
     : listRingPositions(5, 118)
 }
 
-/** Burgers, fritters and fishcakes, and pasties with their filling spilling out beside them. */
+/** Burgers, fritters and fishcakes, and pasties with any unblended filling shown beside them. */
 export function drawPattiesLayout(stage: Stage, dish: Dish): Setting {
   const { mixture, sauce, accompaniments } = splitMixture(dish)
   const isPasty = PASTY_PATTERN.test(dish.title)
   const inclusions = isPasty ? [] : accompaniments.filter((piece) => isInclusion(piece, dish.title))
-  const sides = listSides(dish, omitComponents(accompaniments, inclusions), sauce)
+  const sides = listMixtureSides(dish, omitComponents(accompaniments, inclusions), sauce)
   const outline = choosePattyOutline(dish.title)
 
   drawPlate(stage)

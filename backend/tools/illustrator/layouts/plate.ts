@@ -19,12 +19,12 @@ import { drawMixture } from '../scene/mixture.js'
 import { createBatch, drawFan, drawPiece } from '../scene/scatter.js'
 import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
 import {
+  applyWholeForm,
   createBlendSides,
   drawBakedSlices,
   drawSidesBehind,
   groupSides,
   isDough,
-  useWholeForm,
 } from '../scene/sides.js'
 import { createLiquid } from '../shapes/liquids.js'
 
@@ -44,7 +44,7 @@ function findCentrepiece(pieces: readonly Component[]): Component | undefined {
 
 /** Draws a fillet, carved meat, eggs or a heap of pieces along the x axis. */
 function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): void {
-  const whole = useWholeForm(component)
+  const whole = applyWholeForm(component)
   const { footprint, fan } = getPieceForm(whole.form)
   if (fan) return drawFan(canvas, whole, 300, { sauce, scale: 1.08 })
   if (footprint < MIN_WHOLE_FOOTPRINT || whole.form === 'boiledEgg') {

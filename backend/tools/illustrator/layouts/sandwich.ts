@@ -10,7 +10,7 @@ import {
   createBunTop,
   createFlatbread,
 } from '../shapes/breads.js'
-import { type BreadBase, drawLoad, findBreadBase } from './parts/breadBase.js'
+import { type BreadBase, drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
 const POCKET_RADIUS = 150
 
@@ -24,7 +24,13 @@ function drawPocket(canvas: Canvas, base: BreadBase, count: number): void {
   canvas.place(createFlatbread(base.palette, createHalf(70), 6, canvas.random), {
     depicts: base.components,
   })
-  drawLoad(canvas.moveTo({ y: -8 }), base, createEllipse(POCKET_RADIUS - 8, 78), count, 0.72)
+  drawBreadFilling(
+    canvas.moveTo({ y: -8 }),
+    base,
+    createEllipse(POCKET_RADIUS - 8, 78),
+    count,
+    0.72,
+  )
   canvas.place(createFlatbread(base.palette, createHalf(-48), 24, canvas.random))
 }
 
@@ -57,7 +63,7 @@ export function drawSandwichLayout(stage: Stage, dish: Dish): Setting {
   const patties = base.topping.pieces.filter(({ form }) => form === 'patty')
   const topping = { ...base.topping, pieces: omitComponents(base.topping.pieces, patties) }
   const margin = patties.length > 0 ? 16 : -2
-  drawLoad(
+  drawBreadFilling(
     bottom,
     { ...base, topping },
     createEllipse(outline.extentX + margin, outline.extentY + margin),

@@ -8,11 +8,11 @@ import { drawMixture } from '../scene/mixture.js'
 import { drawFan } from '../scene/scatter.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import {
+  applyWholeForm,
   createBlendSides,
   createSingleSide,
   drawSides,
   FULL_RING,
-  useWholeForm,
 } from '../scene/sides.js'
 import { drawWrapLayout, ROLLS_PATTERN } from './wrap.js'
 
@@ -32,7 +32,7 @@ function isHeap({ role, grams, wholeForm }: Component): boolean {
 
 /** One or two things, arranged over the whole plate with any sauce drizzled on them. */
 function drawPlatter(canvas: Canvas, heaps: readonly Component[], sauce: Blend): void {
-  const [first, second] = heaps.map(useWholeForm)
+  const [first, second] = heaps.map(applyWholeForm)
   if (first && !second && getPieceForm(first.form).fan) {
     drawFan(canvas, first, 380, { scale: 1.7, sauce })
   } else {

@@ -6,7 +6,7 @@ import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createFlatbread } from '../shapes/breads.js'
 import { addRelief } from '../shapes/ovoids.js'
-import { drawLoad, findBreadBase } from './parts/breadBase.js'
+import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
 const TORTILLA = createEllipse(150, 134)
 const FILLING_OUTLINE = createEllipse(136, 84)
@@ -43,7 +43,7 @@ export function drawTacosLayout(stage: Stage, dish: Dish): Setting {
     canvas.place(tortilla, { depicts: base.components })
   }
   for (const canvas of canvases)
-    drawLoad(canvas, base, FILLING_OUTLINE, count, count === 1 ? 0.6 : 0.74)
+    drawBreadFilling(canvas, base, FILLING_OUTLINE, count, count === 1 ? 0.6 : 0.74)
   if (count === 2) drawCitrus(plateCanvas.moveTo({ x: 205, y: -70, angle: -1.8 }), dish)
   return setting
 }

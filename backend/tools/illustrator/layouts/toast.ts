@@ -4,7 +4,7 @@ import { clamp, TAU } from '../math/scalar.js'
 import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { BREAD_SLICE_OUTLINE, createBreadSlice, createCracker } from '../shapes/breads.js'
-import { drawLoad, findBreadBase } from './parts/breadBase.js'
+import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
 const ROW_POSITIONS: Readonly<Record<number, readonly Point[]>> = {
   1: [{ x: 0, y: 0 }],
@@ -38,7 +38,7 @@ export function drawToastLayout(stage: Stage, dish: Dish): Setting {
         ? createBreadSlice(base.palette, canvas.random)
         : createCracker(base.palette, isRound ? outline : createBox(168, 96, 10), canvas.random)
     canvas.place(bread, { depicts: base.components })
-    drawLoad(
+    drawBreadFilling(
       canvas,
       base,
       createEllipse(outline.extentX - 14, outline.extentY - 16),

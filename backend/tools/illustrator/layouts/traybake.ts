@@ -13,7 +13,7 @@ import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPiece } from '../scene/scatter.js'
 import { drawBakingDish, drawLiquidFill, type Setting, type Stage } from '../scene/serveware.js'
-import { useWholeForm } from '../scene/sides.js'
+import { applyWholeForm } from '../scene/sides.js'
 
 const MIN_SAUCE_GRAMS = 60
 const MIN_WHOLE_FOOTPRINT = 60
@@ -21,7 +21,7 @@ const MIN_WHOLE_FOOTPRINT = 60
 export function drawTraybakeLayout(stage: Stage, dish: Dish): Setting {
   const filling = selectFilling(dish.pieces)
   const wholePieces = selectRoles(filling, 'protein')
-    .map(useWholeForm)
+    .map(applyWholeForm)
     .map((protein): Component =>
       protein.form === 'carvedMeat' ? { ...protein, form: 'thigh' } : protein,
     )

@@ -4,7 +4,7 @@ import { createEllipse } from '../math/regions.js'
 import { drawCitrus } from '../scene/garnish.js'
 import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
 import { createFlatbread, createRoll, ROLL_LENGTH, ROLL_RADIUS } from '../shapes/breads.js'
-import { type BreadBase, drawLoad, findBreadBase } from './parts/breadBase.js'
+import { type BreadBase, drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
 /** Small rolls whose wrapper is a leaf, a slice of vegetable or ham, or pastry. */
 export const ROLLS_PATTERN =
@@ -63,7 +63,7 @@ export function drawWrapLayout(stage: Stage, dish: Dish): Setting {
     faceCanvas.place(createFlatbread(base.palette, CUT_FACE, 8, canvas.random), {
       elevation: 10 + 50 * transform.scale,
     })
-    drawLoad(
+    drawBreadFilling(
       faceCanvas,
       base,
       createEllipse(CUT_FACE.extentX - 4, CUT_FACE.extentY - 8),

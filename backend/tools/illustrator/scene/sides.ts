@@ -42,7 +42,7 @@ interface Ring {
   toAngle: number
 }
 
-export function useWholeForm(component: Component): Component {
+export function applyWholeForm(component: Component): Component {
   return { ...component, form: component.wholeForm }
 }
 
@@ -71,7 +71,7 @@ function drawSingleSide(
 }
 
 export function createSingleSide(component: Component, sauce?: Blend): Side {
-  const whole = useWholeForm(component)
+  const whole = applyWholeForm(component)
   const isBed = ['grain', 'noodle', 'leaf', 'bread'].includes(component.role)
   return {
     area: Math.min(component.area, 60000),

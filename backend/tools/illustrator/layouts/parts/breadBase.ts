@@ -59,7 +59,7 @@ export function findBreadBase(dish: Dish): BreadBase {
 }
 
 /** Covers `outline` with one of `count` portions of the spread, filling and garnish. */
-export function drawLoad(
+export function drawBreadFilling(
   canvas: Canvas,
   base: BreadBase,
   outline: Outline,

@@ -22,7 +22,7 @@ import {
   type Setting,
   type Stage,
 } from '../../scene/serveware.js'
-import { useWholeForm } from '../../scene/sides.js'
+import { applyWholeForm } from '../../scene/sides.js'
 import type { Consistency } from '../../shapes/liquids.js'
 
 const MIN_SECTION_AREA = 2600
@@ -47,7 +47,7 @@ function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
   sections.forEach((section, index) => {
     const fromAngle = sumBy(sections.slice(0, index), getShare) * anglePerShare
     const span = getShare(section) * anglePerShare
-    const whole = useWholeForm(section)
+    const whole = applyWholeForm(section)
     if (getPieceForm(whole.form).fan && !section.isCooked) {
       const angle = fromAngle + span / 2
       drawFan(

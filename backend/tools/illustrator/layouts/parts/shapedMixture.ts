@@ -33,7 +33,11 @@ export function splitMixture(dish: Dish): {
   }
 }
 
-export function listSides(dish: Dish, accompaniments: readonly Component[], sauce: Blend): Side[] {
+export function listMixtureSides(
+  dish: Dish,
+  accompaniments: readonly Component[],
+  sauce: Blend,
+): Side[] {
   const dip = createBlend([...sauce.components, ...selectRoles(dish.pieces, 'cream')])
   return [...groupSides(accompaniments), ...createBlendSides(dip)]
 }

@@ -5,7 +5,7 @@ import type { Canvas } from '../../scene/Canvas.js'
 import { fitBatches } from '../../scene/mixture.js'
 import { createBatch, scatterBatches } from '../../scene/scatter.js'
 import { LIQUID_ELEVATION } from '../../scene/serveware.js'
-import { useWholeForm } from '../../scene/sides.js'
+import { applyWholeForm } from '../../scene/sides.js'
 import { drawNoodleNest } from '../../scene/starch.js'
 
 const LIQUID_SURFACE = LIQUID_ELEVATION + 9
@@ -33,7 +33,7 @@ export function drawSimmeredPieces(
   const heapOutline = createEllipse(outline.extentX * 0.9, outline.extentY * 0.9)
 
   const proteins = selectRoles(components, 'protein').map((protein) =>
-    protein.wholeForm === 'thigh' ? useWholeForm(protein) : protein,
+    protein.wholeForm === 'thigh' ? applyWholeForm(protein) : protein,
   )
   scatterBatches(canvas, fitBatches(submerged, outline.area * coverage * 0.5), heapOutline, {
     sauce: thinSauce,
