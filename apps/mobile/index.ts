@@ -8,6 +8,7 @@ import { DateTimeDialog } from './src/native/phone/DateTimeDialog'
 import { readDeviceLocale } from './src/native/phone/deviceLocale'
 import { files } from './src/native/phone/files'
 import { HtmlPreview } from './src/native/phone/HtmlPreview'
+import { meterClient } from './src/native/phone/meter/meterClient'
 import { system } from './src/native/phone/system'
 import { tokenStore } from './src/native/phone/tokenStore'
 
@@ -23,6 +24,7 @@ const adapters: Adapters = {
   files,
   system,
   barcodeCamera,
+  meterClient,
   DateTimeDialog,
   HtmlPreview,
 }

@@ -9,7 +9,20 @@ const SWITCHES: { name: SwitchName; label: string; values: string[] }[] = [
     values: ['undetermined', 'granted', 'denied'],
   },
   { name: 'bluetooth', label: 'Bluetooth', values: ['on', 'off', 'denied'] },
-  { name: 'meter', label: 'Simulated meter', values: ['nearby', 'absent', 'drops', 'stale'] },
+  {
+    name: 'meter',
+    label: 'Simulated meter',
+    values: [
+      'nearby',
+      'absent',
+      'drops',
+      'stale',
+      'mixed',
+      'pauses-search',
+      'pauses-pairing',
+      'pauses-transfer',
+    ],
+  },
 ]
 
 const STYLES = {

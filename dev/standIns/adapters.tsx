@@ -9,6 +9,7 @@ import { getCurrentTime } from './clock'
 import { openDatabase } from './database'
 import { DateTimeDialog } from './DateTimeDialog'
 import { files } from './files'
+import { meterClient } from './meterClient'
 import { recordSharedItem } from './sharedItems'
 
 function readDeviceLocale(): DeviceLocale {
@@ -44,6 +45,7 @@ export const standInAdapters: Adapters = {
     setAppearance: () => undefined,
   },
   barcodeCamera,
+  meterClient,
   DateTimeDialog,
   HtmlPreview,
 }

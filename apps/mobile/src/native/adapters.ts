@@ -2,6 +2,7 @@ import type { TokenStore } from '@steadyfork/api-client'
 import type { ComponentType } from 'react'
 import type { BarcodeCamera } from './barcodeCamera'
 import type { Files } from './files'
+import type { MeterClient } from './meterClient'
 
 export type SqlValue = string | number | null
 
@@ -56,6 +57,7 @@ export interface Adapters {
   files: Files
   system: System
   barcodeCamera: BarcodeCamera
+  meterClient: MeterClient
   DateTimeDialog: ComponentType<DateTimeDialogProps>
   HtmlPreview: ComponentType<HtmlPreviewProps>
 }

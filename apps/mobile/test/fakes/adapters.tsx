@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import type { Adapters, SqliteConnection } from '../../src/native/adapters'
 import { NOW } from '../support/builders'
+import { createFakeMeterClient } from './meterClient'
 import { openMemoryConnection } from './sqlite'
 
 /** The adapters of one fresh installation. The component fakes pass their props to a View. */
@@ -45,6 +46,7 @@ export function createFakeAdapters(): Adapters {
       requestPermission: async () => 'granted',
       View: (props) => <View testID="camera" {...props} />,
     },
+    meterClient: createFakeMeterClient(),
     DateTimeDialog: (props) => <View testID="date-time-dialog" {...props} />,
     HtmlPreview: (props) => <View testID="html-preview" {...props} />,
   }

@@ -1,0 +1,40 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { Column } from '../../components/Stack'
+import { Text } from '../../components/Text'
+import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
+import { SPACING } from '../../theme'
+import { MeterIllustration, type MeterIllustrationProps } from './MeterIllustration'
+
+const ILLUSTRATION_SIZES = { regular: 216, compact: 148 }
+
+interface Props extends MeterIllustrationProps {
+  title: string
+  message: string
+  isCompact?: boolean
+}
+
+/** The drawn meter with a title and a message. A screen reader announces each new title. */
+export function StepHeading({ title, message, isCompact, ...illustrationProps }: Props) {
+  const isCramped = useIsCrampedLayout()
+  const size = isCompact || isCramped ? ILLUSTRATION_SIZES.compact : ILLUSTRATION_SIZES.regular
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
+
+  return (
+    <Column align="center" gap="xs" style={styles.heading}>
+      <MeterIllustration size={size} {...illustrationProps} />
+      <Text role="heading" variant="subtitle" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  title: { marginTop: SPACING.md },
+})
