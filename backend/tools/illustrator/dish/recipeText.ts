@@ -9,7 +9,7 @@ export interface RecipeText {
 
 /** Words of an ingredient name that a title or step leaves out. */
 const QUALIFIER_PATTERN =
-  /\(.*\)|\b(fresh|frozen|tinned|dried|lean|skinless|boneless|raw|cooked|peeled|fillet|breast|steaks?|stick|bulb|fruit|leg|loin|thighs|meat|in .*|slice of|head of)\b/g
+  /\(.*\)| in .*|\b(fresh|frozen|tinned|dried|lean|skinless|boneless|raw|cooked|peeled|fillet|breast|steaks?|stick|bulb|fruit|leg|loin|thighs|meat|slice of|head of)\b/g
 
 /** The noun by which a recipe refers to an ingredient: "tomato" for "cherry tomatoes". */
 export function getKeyword(ingredientName: string): string {
