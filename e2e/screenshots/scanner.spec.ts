@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen'
+import { API_URL } from '../support/ports'
 import { openHistoryFromResult, openScanner, scanAnother, showBarcode } from '../support/scanner'
 import { expect, test } from '../support/test'
 
@@ -14,7 +15,9 @@ test('scanner', async ({ app }) => {
   await captureScreen(app, 'scanner')
   await showBarcode(app, 'https://example.com', 'other')
   await captureScreen(app, 'scanner-not-food')
+  await app.pressButton('Back')
   await app.setSwitch('cameraPermission', 'denied')
+  await app.pressButton('Scan a product')
   await captureScreen(app, 'scanner-denied')
   await app.pressButton('Type barcode')
   await app.fillField('Barcode number', '036000291452')
@@ -44,6 +47,13 @@ test('product results', async ({ app }) => {
   for (const [label, value] of Object.entries(values)) await app.fillField(label, value)
   await app.pressButton('Save')
   await captureScreen(app, 'product-estimate')
+})
+
+test('product loading', async ({ app }) => {
+  await app.page.route(`${API_URL}/products/*`, () => undefined)
+  await openScanner(app)
+  await showBarcode(app, '3017620422003')
+  await captureScreen(app, 'product-loading')
 })
 
 test('scan history', async ({ app }) => {

@@ -12,11 +12,11 @@ export const scanner = {
   estimatedGrade: 'Estimated grade {{grade}}',
   estimate: 'Estimate',
   qualities: {
-    A: 'Very good quality',
-    B: 'Good quality',
-    C: 'Average quality',
-    D: 'Low quality',
-    E: 'Poor quality',
+    A: 'High nutritional quality',
+    B: 'Good nutritional quality',
+    C: 'Average nutritional quality',
+    D: 'Low nutritional quality',
+    E: 'Poor nutritional quality',
     unknown: 'No grade',
   },
   gradeNotes: {
@@ -57,7 +57,7 @@ export const scanner = {
     },
     high_carbs: {
       title: 'Rich in carbohydrate.',
-      message: 'Starch counts too, and the grade doesn’t show it. Check your portion below.',
+      message: 'Starch counts too, and no grade reflects it. Check your portion below.',
     },
     high_saturates_and_salt: {
       title: 'High in saturated fat and salt.',
@@ -166,7 +166,7 @@ export const scanner = {
   },
   comparison: {
     title: 'Compare',
-    fewerCarbs: '{{name}} has {{value, number}} g less carbohydrate per 100 {{unit}}.',
+    fewerCarbs: '{{name}}: {{value, number}} g less carbohydrate per 100 {{unit}}.',
     sameCarbs: 'Both have the same amount of carbohydrate.',
   },
 }

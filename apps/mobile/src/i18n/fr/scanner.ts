@@ -12,11 +12,11 @@ export const scanner = {
   estimatedGrade: 'Note estimée {{grade}}',
   estimate: 'Estimation',
   qualities: {
-    A: 'Très bonne qualité',
-    B: 'Bonne qualité',
-    C: 'Qualité moyenne',
-    D: 'Qualité faible',
-    E: 'Qualité très faible',
+    A: 'Très bonne qualité nutritionnelle',
+    B: 'Bonne qualité nutritionnelle',
+    C: 'Qualité nutritionnelle moyenne',
+    D: 'Qualité nutritionnelle faible',
+    E: 'Qualité nutritionnelle très faible',
     unknown: 'Pas de note',
   },
   gradeNotes: {
@@ -58,7 +58,7 @@ export const scanner = {
     high_carbs: {
       title: 'Riche en glucides.',
       message:
-        'L’amidon compte aussi, et la note ne le montre pas. Vérifiez votre portion ci-dessous.',
+        'L’amidon compte aussi, et aucune note ne le reflète. Vérifiez votre portion ci-dessous.',
     },
     high_saturates_and_salt: {
       title: 'Riche en graisses saturées et en sel.',
@@ -139,7 +139,7 @@ export const scanner = {
     earlierResult: 'Votre résultat précédent',
   },
   form: {
-    title: 'Valeurs de l’étiquette',
+    title: 'Étiquette',
     message: 'Saisissez-le une fois : vous le retrouverez au prochain scan.',
     name: 'Nom du produit',
     isDrink: 'C’est une boisson',

@@ -30,7 +30,7 @@ export function GradeCard({ product }: { product: ScannedProduct }) {
       </Column>
       {product.grade !== 'unknown' && <GradeScale product={product} />}
       <Row isWrapping justify="space-between">
-        <Text variant="bodyStrong">{t(`scanner.qualities.${product.grade}`)}</Text>
+        <Text variant="labelStrong">{t(`scanner.qualities.${product.grade}`)}</Text>
         <Badge
           label={describeCarbs(t, product)}
           tone={product.per100g.carbsG === null ? 'neutral' : 'primary'}

@@ -68,7 +68,7 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
         <Button label={t('common.save')} isLoading={saveProduct.isPending} onPress={submitForm} />
       }
     >
-      <Notice icon={Barcode} title={barcode} message={t('scanner.form.message')} />
+      <Notice tone="info" icon={Barcode} title={barcode} message={t('scanner.form.message')} />
       <ProductFormFields control={control} />
     </Screen>
   )

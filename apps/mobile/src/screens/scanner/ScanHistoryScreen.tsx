@@ -58,7 +58,7 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
     return (
       <ButtonRow
         secondary={{ ...compare, onPress: () => setSelection([]) }}
-        primary={scanProduct}
+        primary={{ ...scanProduct, label: t('scanner.result.scanAnother') }}
       />
     )
   }
