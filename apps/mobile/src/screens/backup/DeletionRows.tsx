@@ -6,16 +6,12 @@ import { ListCard } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { useDeleteAccount, useDeleteLocalData } from '../../hooks/backup/useDeletion'
-import { AccountDeletedSheet } from './AccountDeletedSheet'
-import { DeletionSheet } from './DeletionSheet'
-
-type DeletionKind = 'deleteLocal' | 'deleteAccount'
+import { DeletionSheet, type DeletionKind } from './DeletionSheet'
 
 export function DeletionRows() {
   const { t } = useTranslation()
   const [openKind, setOpenKind] = useState<DeletionKind | null>(null)
   const deletions = { deleteLocal: useDeleteLocalData(), deleteAccount: useDeleteAccount() }
-  const isAccountDeleted = deletions.deleteAccount.isSuccess
 
   function openSheet(kind: DeletionKind) {
     deletions[kind].reset()
@@ -38,14 +34,13 @@ export function DeletionRows() {
           onPress={() => openSheet('deleteAccount')}
         />
       </ListCard>
-      {openKind && !isAccountDeleted && (
+      {openKind && (
         <DeletionSheet
           kind={openKind}
           deletion={deletions[openKind]}
           onClose={() => setOpenKind(null)}
         />
       )}
-      {isAccountDeleted && <AccountDeletedSheet />}
     </>
   )
 }

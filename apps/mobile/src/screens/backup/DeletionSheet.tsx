@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
+import { ErrorNotice } from '../../components/Notice'
 import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
+import { useSignOut } from '../../hooks/account/useSignOut'
 import { useShareBackup } from '../../hooks/backup/useBackup'
 import { BackupFirstCard } from './BackupFirstCard'
 import { ProblemNotice } from './ProblemNotice'
 
+export type DeletionKind = 'deleteLocal' | 'deleteAccount'
+
 interface Props {
-  kind: 'deleteLocal' | 'deleteAccount'
-  deletion: { mutate: () => void; isPending: boolean; errorMessage: string | null }
+  kind: DeletionKind
+  deletion: {
+    mutate: () => void
+    isPending: boolean
+    isSuccess: boolean
+    errorMessage: string | null
+  }
   onClose: () => void
 }
 
@@ -16,9 +25,24 @@ interface Props {
 export function DeletionSheet({ kind, deletion, onClose }: Props) {
   const { t } = useTranslation()
   const sharing = useShareBackup()
+  const signOut = useSignOut()
 
   function handleClose() {
     if (!deletion.isPending) onClose()
+  }
+
+  // Signing out discards a toast, and iOS cannot present a second sheet while this one closes.
+  if (kind === 'deleteAccount' && deletion.isSuccess) {
+    return (
+      <Sheet
+        title={t('backup.deleteAccount.doneTitle')}
+        onClose={() => signOut.mutate()}
+        footer={<Button label={t('common.done')} onPress={() => signOut.mutate()} />}
+      >
+        <Text color="textSecondary">{t('backup.deleteAccount.doneMessage')}</Text>
+        <ErrorNotice error={signOut.error} />
+      </Sheet>
+    )
   }
 
   return (
