@@ -1,4 +1,4 @@
-import { openSettingsRow, pickFile, saveBackup } from '../support/backups'
+import { confirmDeletion, openSettingsRow, pickFile, saveBackup } from '../support/backups'
 import { expect, test } from '../support/test'
 
 test.beforeEach(async ({ app }) => {
@@ -9,7 +9,7 @@ test.beforeEach(async ({ app }) => {
 test('backup, deletion and restore give back the same records', async ({ app }) => {
   await openSettingsRow(app, /^Delete local data/)
   const backupText = await saveBackup(app, 'Save a backup first')
-  await app.pressButton('Delete my data')
+  await confirmDeletion(app, 'Delete my data')
 
   await pickFile(app, 'Restore a backup', backupText)
   await app.pressButton('Restore')
@@ -31,7 +31,7 @@ test('restoring a backup of the current records adds nothing', async ({ app }) =
 test('deleting local data leads to onboarding and an empty Home', async ({ app }) => {
   await openSettingsRow(app, /^Delete local data/)
 
-  await app.pressButton('Delete my data')
+  await confirmDeletion(app, 'Delete my data')
   await app.pressButton('Set up as new')
   await app.completeOnboarding()
 
@@ -42,7 +42,7 @@ test('deleting local data leads to onboarding and an empty Home', async ({ app }
 test('deleting the account removes it from the server and the phone', async ({ app }) => {
   await openSettingsRow(app, /^Delete account/)
 
-  await app.pressButton('Delete my account')
+  await confirmDeletion(app, 'Delete my account')
   await app.pressButton('Done')
 
   await app.signIn()
@@ -54,7 +54,7 @@ test('deleting the account offline deletes nothing', async ({ app }) => {
   await openSettingsRow(app, /^Delete account/)
   await app.goOffline()
 
-  await app.pressButton('Delete my account')
+  await confirmDeletion(app, 'Delete my account')
 
   await expect(app.getByText(/^Needs connection.*Nothing was deleted/)).toBeVisible()
   await app.page.reload()

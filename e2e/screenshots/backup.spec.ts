@@ -1,4 +1,4 @@
-import { openSettingsRow, pickFile, saveBackup } from '../support/backups'
+import { confirmDeletion, openSettingsRow, pickFile, saveBackup } from '../support/backups'
 import { captureScreen } from '../support/captureScreen'
 import { expect, test } from '../support/test'
 
@@ -25,7 +25,7 @@ test('deleting local data', async ({ app }) => {
   await openSettingsRow(app, /^Delete local data/)
   await captureScreen(app, 'delete-local-data')
 
-  await app.pressButton('Delete my data')
+  await confirmDeletion(app, 'Delete my data')
   await expect(app.getByText('Do you have a backup?')).toBeVisible()
   await app.page.reload()
   await expect(app.getByText('Do you have a backup?')).toBeVisible()
@@ -40,12 +40,12 @@ test('deleting the account', async ({ app }) => {
   await openSettingsRow(app, /^Delete account/)
   await saveBackup(app, 'Save a backup first')
   await app.goOffline()
-  await app.pressButton('Delete my account')
+  await confirmDeletion(app, 'Delete my account')
   await expect(app.getByText(/^Needs connection/)).toBeVisible()
   await captureScreen(app, 'delete-account-offline')
 
   await app.goOnline()
-  await app.pressButton('Delete my account')
+  await confirmDeletion(app, 'Delete my account')
   await expect(app.getByText('Your account is deleted')).toBeVisible()
   await captureScreen(app, 'delete-account-done')
 })

@@ -22,3 +22,8 @@ export async function pickFile(app: App, buttonName: string, text: string): Prom
     await chooser
   ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) })
 }
+
+export async function confirmDeletion(app: App, buttonName: string): Promise<void> {
+  await app.getByRole('checkbox', 'I understand this can’t be undone').check()
+  await app.pressButton(buttonName)
+}

@@ -1,13 +1,15 @@
 // Operations on all of an account's tables. Call them inside a transaction.
 import {
+  findMetersWithExtraRecords,
   selectRestorableReadings,
+  type MeterRecord,
   selectRestorableShoppingItems,
   type UserRecords,
 } from '@steadyfork/core'
 import type { Queryable } from './database'
 import { LAST_BACKUP_TABLE } from './lastBackupRepository'
 import { findProfile } from './profileRepository'
-import { insertRows, selectRows, type Table } from './table'
+import { IN_JSON_ARRAY, insertRows, selectRows, type Table } from './table'
 import {
   FAVOURITE_TABLE,
   METER_RECORD_TABLE,
@@ -80,6 +82,30 @@ export async function readUserRecords(transaction: Queryable): Promise<UserRecor
 }
 
 /**
+ * An import detects a reset of the numbering by an unknown record at `lastSequence`. A record from
+ * the other side of the merge could hide that reset, so a meter that gains one is read in full.
+ */
+async function mergeMeters(
+  transaction: Queryable,
+  { meters, meterRecords }: UserRecords,
+  storedRecords: MeterRecord[],
+): Promise<number> {
+  await transaction.execute(`UPDATE meters SET lastSequence = NULL WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(findMetersWithExtraRecords(meterRecords, storedRecords)),
+  ])
+  await insertMissingRows(transaction, METER_RECORD_TABLE, meterRecords)
+
+  const divergedIds = findMetersWithExtraRecords(storedRecords, meterRecords)
+  return insertMissingRows(
+    transaction,
+    METER_TABLE,
+    meters.map((meter) =>
+      divergedIds.includes(meter.id) ? { ...meter, lastSequence: null } : meter,
+    ),
+  )
+}
+
+/**
  * Inserts the records that conflict with no stored record. Returns their number without the
  * MeterRecords, which the user never sees.
  */
@@ -87,21 +113,17 @@ export async function mergeUserRecords(
   transaction: Queryable,
   records: UserRecords,
 ): Promise<number> {
-  const readings = selectRestorableReadings(
-    records.readings,
-    await selectAllRows(transaction, METER_RECORD_TABLE),
-  )
+  const storedMeterRecords = await selectAllRows(transaction, METER_RECORD_TABLE)
+  const readings = selectRestorableReadings(records.readings, storedMeterRecords)
   const shoppingItems = selectRestorableShoppingItems(
     records.shoppingItems,
     await selectAllRows(transaction, SHOPPING_ITEM_TABLE),
   )
 
-  // A stored meter keeps its lastSequence. A restored one gets the MeterRecords up to its own.
-  await insertMissingRows(transaction, METER_RECORD_TABLE, records.meterRecords)
   const insertedCounts = [
     await insertMissingRows(transaction, PROFILE_TABLE, [records.profile]),
     await insertMissingRows(transaction, READING_TABLE, readings),
-    await insertMissingRows(transaction, METER_TABLE, records.meters),
+    await mergeMeters(transaction, records, storedMeterRecords),
     await insertMissingRows(transaction, PLAN_ENTRY_TABLE, records.planEntries),
     await insertMissingRows(transaction, FAVOURITE_TABLE, records.favourites),
     await insertMissingRows(transaction, SHOPPING_ITEM_TABLE, shoppingItems),

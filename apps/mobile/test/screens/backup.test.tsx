@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { findProfile } from '../../src/storage/profileRepository'
 import { readUserRecords } from '../../src/storage/userRecordsRepository'
-import { failWrites, pressButton } from '../support/actions'
+import { failWrites, pressButton, pressControl } from '../support/actions'
 import { buildBackupFile, buildImportedRecords, buildPickedFile } from '../support/backups'
 import { buildGlucoseReading } from '../support/builders'
 import { renderApp } from '../support/renderApp'
@@ -16,6 +16,11 @@ async function openSettingsRow(name: RegExp, options: Parameters<typeof renderAp
 async function openRestoreOffer() {
   const { adapters } = await renderApp({ profile: null, isNewAccount: false })
   return { files: jest.mocked(adapters.files) }
+}
+
+async function confirmAccountDeletion() {
+  await pressControl('checkbox', 'I understand this can’t be undone')
+  await pressButton('Delete my account')
 }
 
 describe('the backup screen', () => {
@@ -101,13 +106,19 @@ describe('the restore offer', () => {
 })
 
 describe('deleting the account', () => {
+  it('is disabled until the user acknowledges that it is final', async () => {
+    await openSettingsRow(/^Delete account/)
+
+    expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled()
+  })
+
   it('deletes nothing locally when the server fails', async () => {
     const { database } = await openSettingsRow(/^Delete account/, {
       readings: [buildGlucoseReading()],
       routes: { 'DELETE /account': () => ({ status: 500 }) },
     })
 
-    await pressButton('Delete my account')
+    await confirmAccountDeletion()
 
     expect(await screen.findByText(/Nothing was deleted from this phone/)).toBeOnTheScreen()
     expect((await readUserRecords(database)).readings).toHaveLength(1)
@@ -119,7 +130,7 @@ describe('deleting the account', () => {
       routes: { 'DELETE /account': handleRequest },
     })
     files.deleteExportedFiles.mockRejectedValueOnce(new Error('File is locked'))
-    await pressButton('Delete my account')
+    await confirmAccountDeletion()
     await screen.findByText(/^Your account is deleted, but/)
 
     await pressButton('Delete my account')

@@ -12,6 +12,16 @@ export function selectRestorableReadings(
   return backupReadings.filter((reading) => !receivedIds.has(reading.id))
 }
 
+/** Returns the ids of the meters that have a record in `records` which `otherRecords` lacks. */
+export function findMetersWithExtraRecords(
+  records: MeterRecord[],
+  otherRecords: MeterRecord[],
+): string[] {
+  const otherIds = new Set(otherRecords.map(buildMeterReadingId))
+  const extraRecords = records.filter((record) => !otherIds.has(buildMeterReadingId(record)))
+  return [...new Set(extraRecords.map((record) => record.meterId))]
+}
+
 function isSamePlanItem(item: ShoppingItem, otherItem: ShoppingItem): boolean {
   if (!item.origin || item.origin.mergeKey !== otherItem.origin?.mergeKey) return false
   return isBuiltForRange(otherItem, item.origin) || (!item.checked && !otherItem.checked)

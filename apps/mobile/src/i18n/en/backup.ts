@@ -73,6 +73,7 @@ export const backup = {
     checkFile: 'Before you delete, check that the file has arrived where you saved it.',
     action: 'Save a backup first',
   },
+  acknowledgement: 'I understand this can’t be undone',
   deleteLocal: {
     row: 'Delete local data',
     title: 'Delete local data?',

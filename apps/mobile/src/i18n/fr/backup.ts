@@ -74,6 +74,7 @@ export const backup = {
     checkFile: 'Avant de supprimer, vérifiez que le fichier est bien arrivé à destination.',
     action: 'Sauvegarder d’abord',
   },
+  acknowledgement: 'Je comprends que c’est définitif',
   deleteLocal: {
     row: 'Supprimer les données locales',
     title: 'Supprimer les données locales ?',

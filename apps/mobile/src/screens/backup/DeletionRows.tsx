@@ -24,12 +24,14 @@ export function DeletionRows() {
         <ListRow
           title={t('backup.deleteLocal.row')}
           titleColor="danger"
+          isTitleStrong
           leading={<IconTile icon={Trash} tone="danger" />}
           onPress={() => openSheet('deleteLocal')}
         />
         <ListRow
           title={t('backup.deleteAccount.row')}
           titleColor="danger"
+          isTitleStrong
           leading={<IconTile icon={UserX} tone="danger" />}
           onPress={() => openSheet('deleteAccount')}
         />

@@ -19,9 +19,11 @@ export function LastBackupCard({ lastDate }: { lastDate: CalendarDate | null }) 
       <SummaryCard>
         <Column gap="lg">
           <Column gap="xs">
-            <Text variant="label" color="onSummarySecondary">
-              {t('backup.lastBackup')}
-            </Text>
+            {lastDate !== null && (
+              <Text variant="label" color="onSummarySecondary">
+                {t('backup.lastBackup')}
+              </Text>
+            )}
             <Text variant="title" color="onSummary">
               {lastDate ? formatRelativeDate(lastDate, 'long') : t('backup.noBackup')}
             </Text>

@@ -53,14 +53,16 @@ export function RestoreSheet({ backup, onClose }: Props) {
       subtitle={t('backup.restore.createdOn', { date })}
       onClose={handleClose}
       footer={
-        <Button
-          label={t('backup.restore.confirm')}
-          isLoading={restore.isPending}
-          onPress={() => restore.mutate(backup, { onSuccess: onClose })}
-        />
+        <>
+          <ErrorNotice error={restore.error} />
+          <Button
+            label={t('backup.restore.confirm')}
+            isLoading={restore.isPending}
+            onPress={() => restore.mutate(backup, { onSuccess: onClose })}
+          />
+        </>
       }
     >
-      <ErrorNotice error={restore.error} />
       <ListCard>
         <ListRow
           title={t('backup.contents.profile')}
