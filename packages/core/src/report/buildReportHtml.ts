@@ -35,11 +35,13 @@ export function buildReportHtml(
   const title = name ? `${locale.labels.title} · ${name}` : locale.labels.title
   const runningHeader = markup`
     <header class="running-header"><b>${title}</b><span>${locale.describeRange(report.range)}</span></header>`
+  const continuation = markup`<p class="continuation">${locale.labels.continued}</p>`
   const renderPage = (rows: ReadingRow[], index: number) => markup`
     <section class="page">
       <div class="page-body">
         ${index === 0 ? renderSummary(name, report, locale) : runningHeader}
         ${renderReadingTable(rows, report, locale)}
+        ${rows.length === 0 && pages.length > 1 ? continuation : ''}
       </div>
       <footer>
         <p>${locale.medicalNotice}</p>

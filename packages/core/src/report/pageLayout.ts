@@ -10,7 +10,7 @@ export const TIME_COLUMN_WIDTH_PX = 80
 export const TOP_MARGIN_PX = 48
 export const RUNNING_HEADER_HEIGHT_PX = 30
 /** An upper bound, which allows for a name and labels that wrap. */
-export const SUMMARY_HEIGHT_PX = 650
+export const SUMMARY_HEIGHT_PX = 690
 export const TABLE_HEADING_HEIGHT_PX = 24
 export const ROW_HEIGHT_PX = 22
 export const DETAIL_PADDING_PX = 3

@@ -46,6 +46,7 @@ type LabelName =
   | 'minimum'
   | 'maximum'
   | 'allReadings'
+  | 'continued'
   | 'date'
   | 'time'
   | 'timeZone'

@@ -60,15 +60,16 @@ function buildSharedRules(colors: ReportColors): string {
     .chart-heading { align-items: baseline; flex-wrap: wrap; }
     .legend { display: flex; flex-wrap: wrap; gap: 0 14px; }
     .swatch { display: inline-block; width: 16px; height: 9px; border: 1px solid ${colors.textSecondary}; background: ${colors.primaryContainer}; }
-    .chart { padding-left: 32px; }
+    .chart { padding: 4px 0 0 32px; }
     .chart svg { display: block; overflow: visible; }
     .chart text { font-size: 11px; fill: ${colors.text}; }
-    .chart line { stroke: ${colors.outline}; stroke-width: 0.4; }
+    .chart line { stroke: ${colors.outline}; stroke-opacity: 0.4; stroke-width: 0.6; }
     .band { fill: ${colors.primaryContainer}; stroke: ${colors.textSecondary}; stroke-width: 0.8; }
     .line { fill: none; stroke: ${colors.outline}; stroke-width: 0.7; vector-effect: non-scaling-stroke; }
 
     .readings .value { text-align: right; }
     .first-of-day .date { font-weight: bold; }
+    .continuation { padding-top: 3px; font-style: italic; }
     .page-number { color: ${colors.text}; white-space: nowrap; }
     footer { border-top: 1px solid ${colors.outline}; padding-top: 8px; }`
 }

@@ -43,6 +43,7 @@ export const report = {
     minimum: 'Min.',
     maximum: 'Max.',
     allReadings: 'All readings',
+    continued: 'The readings start on the next page.',
     date: 'Date',
     time: 'Time',
     timeZone: 'Time zone',

@@ -44,6 +44,7 @@ export const report = {
     minimum: 'Min.',
     maximum: 'Max.',
     allReadings: 'Toutes les mesures',
+    continued: 'Les mesures commencent à la page suivante.',
     date: 'Date',
     time: 'Heure',
     timeZone: 'Fuseau horaire',
