@@ -140,7 +140,10 @@ describe('pickFile', () => {
   })
 
   it('returns the size and the text of the picked file', async () => {
-    pickFileAsync.mockResolvedValue({ canceled: false, result: { size: 2, text: async () => '{}' } })
+    pickFileAsync.mockResolvedValue({
+      canceled: false,
+      result: { size: 2, text: async () => '{}' },
+    })
 
     const file = await files.pickFile()
 

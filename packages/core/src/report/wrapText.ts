@@ -12,12 +12,23 @@ const WIDTH_CLASSES = [
 /** Covers other scripts and emoji, which a fallback font draws. */
 const FALLBACK_WIDTH_EM = 1.4
 
+/** Matching the patterns for every character would dominate the time to build a report. */
+const widthsEmByCharacter = new Map<string, number>()
+
 function estimateCharacterWidthEm(character: string): number {
-  return WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ?? FALLBACK_WIDTH_EM
+  let widthEm = widthsEmByCharacter.get(character)
+  if (widthEm === undefined) {
+    const widthClass = WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))
+    widthEm = widthClass?.widthEm ?? FALLBACK_WIDTH_EM
+    widthsEmByCharacter.set(character, widthEm)
+  }
+  return widthEm
 }
 
 export function estimateWidthEm(text: string): number {
-  return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidthEm(character), 0)
+  let widthEm = 0
+  for (const character of text) widthEm += estimateCharacterWidthEm(character)
+  return widthEm
 }
 
 /**

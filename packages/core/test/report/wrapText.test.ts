@@ -1,7 +1,10 @@
 import fc from 'fast-check'
 import { estimateWidthEm, wrapText } from '../../src/report/wrapText'
 
-const TEXT = fc.string({ unit: fc.constantFrom(' ', 'i', 'a', 'W', 'é', '糖', '😀'), size: 'large' })
+const TEXT = fc.string({
+  unit: fc.constantFrom(' ', 'i', 'a', 'W', 'é', '糖', '😀'),
+  size: 'large',
+})
 const OPTIONS = { seed: 1 }
 
 describe('wrapText', () => {
