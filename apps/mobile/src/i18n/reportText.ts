@@ -34,7 +34,7 @@ export function createReportLocale(
     formatDate: formatters.formatDate,
     formatTime: formatters.formatTime,
     formatNumber: formatters.formatNumber,
-    formatPercent: (value) => t('report.percent', { value }),
+    formatPercent: (value) => t('diary.percent', { value }),
     formatGlucose: (valueMgdl) => formatGlucose(formatters, valueMgdl, unit),
     formatHba1c: (reading, hba1cUnit) => formatHba1c(t, formatters, reading, hba1cUnit),
     describeRange: (range) =>

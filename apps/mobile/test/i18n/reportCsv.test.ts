@@ -13,7 +13,7 @@ const MMOL_OPTIONS: ReportOptions = {
 describe('the CSV export', () => {
   it('starts with a byte order mark and the headings', () => {
     expect(renderLines(MMOL_OPTIONS)[0]).toBe(
-      '\ufeffDate,Time,Time zone,Context,Glucose (mmol/L),Flag,HbA1c (%),HbA1c (mmol/mol),Source,Meal,Carbohydrate (g)',
+      '\ufeffDate,Time,Time zone,Context,Glucose (mmol/L),Flag,HbA1c (%),HbA1c (mmol/mol),Source,Meal,Carbohydrate per serving (g)',
     )
   })
 
@@ -25,7 +25,7 @@ describe('the CSV export', () => {
 
   it('separates with semicolons where decimals have a comma', () => {
     expect(renderLines({ ...MMOL_OPTIONS, localeTag: 'fr-FR' })[1]).toBe(
-      '2027-01-13;07:30;UTC+00:00;À jeun;6,4;Dans la cible;;;Saisie;;',
+      '2027-01-13;07:30;UTC+00:00;À jeun;6,4;En cible;;;Saisie;;',
     )
   })
 

@@ -116,7 +116,7 @@ describe('the report table', () => {
     const profile = { glucoseUnit: 'mmol' } as const
 
     expect(renderText({ readings: buildReadings(115), profile, localeTag: 'fr-FR' })).toContain(
-      'À jeun 6,4 Dans la cible',
+      'À jeun 6,4 En cible',
     )
   })
 })

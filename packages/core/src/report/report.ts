@@ -1,13 +1,14 @@
 import { countDays, type CalendarDate, type DateRange } from '../calendar'
-import type {
-  GlucoseReading,
-  GlucoseSettings,
-  GlucoseStatus,
-  Hba1cReading,
-  Hba1cUnit,
-  LinkedMeal,
-  Reading,
-  ReadingContext,
+import {
+  getOtherHba1cUnit,
+  type GlucoseReading,
+  type GlucoseSettings,
+  type GlucoseStatus,
+  type Hba1cReading,
+  type Hba1cUnit,
+  type LinkedMeal,
+  type Reading,
+  type ReadingContext,
 } from '../glucose'
 
 export const MAX_REPORT_NAME_LENGTH = 60
@@ -94,6 +95,6 @@ export function formatHba1cPair(
   { settings }: Report,
   locale: ReportLocale,
 ): [string, string] {
-  const otherUnit = settings.hba1cUnit === 'percent' ? 'mmol_mol' : 'percent'
+  const otherUnit = getOtherHba1cUnit(settings.hba1cUnit)
   return [locale.formatHba1c(reading, settings.hba1cUnit), locale.formatHba1c(reading, otherUnit)]
 }

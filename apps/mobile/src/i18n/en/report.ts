@@ -21,9 +21,8 @@ export const report = {
   sharePdf: 'Share PDF',
   shareFailed: 'The file couldn’t be shared. Check your phone has free space and try again.',
   fileName: 'glucose-diary_{{startDate}}_{{endDate}}',
-  percent: '{{value, number}} %',
   frequency: '{{value, number}} a day',
-  mealWithCarbs: '{{title}} · {{carbsG, number}} g carbohydrate',
+  mealWithCarbs: '{{title}} · {{carbsG, number}} g carbohydrate per serving',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   sources: { manual: 'Typed', meter: 'Meter' },
   labels: {
@@ -53,7 +52,7 @@ export const report = {
     flag: 'Flag',
     source: 'Source',
     meal: 'Meal',
-    carbs: 'Carbohydrate (g)',
+    carbs: 'Carbohydrate per serving (g)',
     note: 'Note',
   },
 }

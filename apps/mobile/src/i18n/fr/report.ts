@@ -22,9 +22,8 @@ export const report = {
   shareFailed:
     'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre sur votre téléphone, puis réessayez.',
   fileName: 'carnet-glycemie_{{startDate}}_{{endDate}}',
-  percent: '{{value, number}} %',
   frequency: '{{value, number}} par jour',
-  mealWithCarbs: '{{title}} · {{carbsG, number}} g de glucides',
+  mealWithCarbs: '{{title}} · {{carbsG, number}} g de glucides par portion',
   page: 'Page {{pageNumber}} sur {{pageCount}}',
   sources: { manual: 'Saisie', meter: 'Lecteur' },
   labels: {
@@ -54,7 +53,7 @@ export const report = {
     flag: 'Niveau',
     source: 'Source',
     meal: 'Repas',
-    carbs: 'Glucides (g)',
+    carbs: 'Glucides par portion (g)',
     note: 'Note',
   },
 }
