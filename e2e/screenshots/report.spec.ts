@@ -8,6 +8,7 @@ test('the export', async ({ app }) => {
   await app.pressButton('PDF')
   await app.fillField('Name on the PDF (optional)', 'Margaret O’Neill')
   await app.getByRole('switch', 'Include notes').click()
+  await expect(app.getByRole('button', 'Preview PDF')).toBeEnabled()
   await captureScreen(app, 'report-export')
 
   await app.pressButton('Preview PDF')
@@ -19,5 +20,6 @@ test('the export', async ({ app }) => {
   await captureScreen(app, 'report-custom')
 
   await app.pickDateOrTime('To', '2026-03-01')
+  await expect(app.getByText('No readings in this period')).toBeVisible()
   await captureScreen(app, 'report-empty')
 })
