@@ -22,6 +22,26 @@ async function sendSupportMessage(app: App, message: string): Promise<void> {
   await app.pressButton('Send message')
 }
 
+test('a unit change shows on Home and in the diary at once', async ({ app }) => {
+  await app.startAsNewUser({ unit: 'mg/dL' })
+  await app.openTab('Diary')
+  await app.pressButton('Add reading')
+  await app.fillField('Glucose value', '126')
+  await app.pressButton('Save')
+  await expect(app.getByRole('button', /126\smg\/dL, In range/)).toBeVisible()
+  await app.openTab('Home')
+
+  await openSettingsRow(app, /^Units/)
+  await app.pickOption('Glucose unit', 'mmol/L')
+  await app.pressButton('Save')
+  await expect(app.getByRole('heading', 'Settings')).toBeVisible()
+  await app.pressButton('Back')
+
+  await expect(app.getByText('7.0')).toBeVisible()
+  await app.openTab('Diary')
+  await expect(app.getByRole('button', /7\.0\smmol\/L, In range/)).toBeVisible()
+})
+
 test('a language change keeps conflicting recipes hidden', async ({ app }) => {
   await app.startAsNewUser({ intolerances: ['Lactose'] })
   await app.openTab('Recipes')

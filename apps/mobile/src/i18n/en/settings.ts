@@ -53,13 +53,13 @@ export const settings = {
     sentMessage: 'Thank you. We’ll reply to {{email}}.',
   },
   about: {
-    title: 'About Steadyfork',
+    title: 'About',
     version: 'Version {{version}}',
     storageTitle: 'What is stored where',
     storage: {
       phone: {
         title: 'On your phone',
-        text: 'Your profile, diary, meters, plan, shopping list, favourites and scans. They are never sent to our server, but your phone’s own backup can include them.',
+        text: 'Your profile, diary, meters, plan, shopping list, favourites and scan history. They are never sent to our server, but your phone’s own backup can include them.',
       },
       server: {
         title: 'On our server',
@@ -70,7 +70,7 @@ export const settings = {
     authorship:
       'They are written by an AI language model. No dietitian or clinician has reviewed them, unless a recipe names its reviewer.',
     limitsTitle: 'Nutrition limits',
-    limitsSubtitle: 'The most that one serving of any recipe has',
+    limitsSubtitle: 'The most that a serving can contain',
     mealGroups: {
       breakfast: 'Breakfast',
       main: 'Lunch and dinner',

@@ -35,7 +35,7 @@ export const settings = {
   signOutMessage:
     'Votre carnet et vos menus restent sur ce téléphone. Reconnectez-vous avec {{email}} pour les retrouver.',
   support: {
-    title: 'Contacter l’assistance',
+    title: 'Assistance',
     introTitle: 'Comment vous aider ?',
     introMessage: 'Posez une question sur l’application, ou dites-nous ce qui ne fonctionne pas.',
     medicalNotice:
@@ -53,13 +53,13 @@ export const settings = {
     sentMessage: 'Merci. Nous vous répondrons à l’adresse {{email}}.',
   },
   about: {
-    title: 'À propos de Steadyfork',
+    title: 'À propos',
     version: 'Version {{version}}',
     storageTitle: 'Où sont vos données',
     storage: {
       phone: {
         title: 'Sur votre téléphone',
-        text: 'Vos profil, carnet, lecteurs, menus, liste de courses, favoris et scans. Ils ne sont jamais envoyés à notre serveur, mais la sauvegarde de votre téléphone peut les inclure.',
+        text: 'Profil, carnet, lecteurs, menus, liste de courses, favoris et historique des scans. Ils ne sont jamais envoyés à notre serveur, mais la sauvegarde de votre téléphone peut les inclure.',
       },
       server: {
         title: 'Sur notre serveur',

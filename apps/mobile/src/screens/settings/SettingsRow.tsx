@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
+import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
 import type { Tone } from '../../theme'
 
 interface Props {
@@ -12,5 +13,6 @@ interface Props {
 }
 
 export function SettingsRow({ icon, tone, ...rowProps }: Props) {
-  return <ListRow isTitleStrong leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />
+  const isCramped = useIsCrampedLayout()
+  return <ListRow leading={!isCramped && <IconTile icon={icon} tone={tone} />} {...rowProps} />
 }

@@ -19,7 +19,6 @@ export function SignOutRow() {
       title: t('settings.signOutTitle'),
       message: t('settings.signOutMessage', { email }),
       confirmLabel: t('settings.signOut'),
-      cancelLabel: t('common.cancel'),
     })
     if (!isConfirmed) return
     signOut.mutate(undefined, {

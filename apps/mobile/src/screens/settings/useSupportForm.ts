@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { emailSchema } from '@steadyfork/core'
-import { useController, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { useAccount } from '../../providers/contexts'
 
@@ -12,16 +12,12 @@ const formSchema = z.object({
   email: emailSchema,
 })
 
+export type SupportFormValues = z.infer<typeof formSchema>
+
 export function useSupportForm() {
   const { account } = useAccount()
-  const { control, handleSubmit } = useForm({
+  return useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { message: '', email: account.email },
   })
-
-  return {
-    message: useController({ control, name: 'message' }),
-    email: useController({ control, name: 'email' }),
-    handleSubmit,
-  }
 }
