@@ -25,6 +25,8 @@ describe('the preferences', () => {
   it('asks before discarding a change', async () => {
     await openSettingsRow(/^Profile/)
     await fillField('First name (optional)', 'Ada')
+    // The form becomes dirty only after its asynchronous validation.
+    await screen.findByRole('button', { name: 'Save', disabled: false })
 
     await pressButton('Back')
 
