@@ -4,7 +4,7 @@ export const scanner = {
   notFoodBarcode: 'Not a food barcode',
   per100: 'Per 100 {{unit}}',
   per100Prepared: 'Per 100 {{unit}}, as prepared',
-  carbsPer100: '{{value, number}} g carbs / 100 {{unit}}',
+  carbsPer100: '{{value, number}} g carbs / 100 {{portionUnit}}',
   carbsNotGiven: 'Carbs not given',
   notGiven: 'Not given',
   kcal: '{{value, number}} kcal',
@@ -166,7 +166,7 @@ export const scanner = {
   },
   comparison: {
     title: 'Compare',
-    fewerCarbs: '{{name}}: {{value, number}} g less carbohydrate per 100 {{unit}}.',
+    fewerCarbs: '{{name}}: {{value, number}} g less carbohydrate per 100 {{portionUnit}}.',
     sameCarbs: 'Both have the same amount of carbohydrate.',
   },
 }

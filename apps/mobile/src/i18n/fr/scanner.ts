@@ -4,7 +4,7 @@ export const scanner = {
   notFoodBarcode: 'Ce n’est pas un code-barres alimentaire',
   per100: 'Pour 100 {{unit}}',
   per100Prepared: 'Pour 100 {{unit}}, une fois préparé',
-  carbsPer100: '{{value, number}} g de glucides / 100 {{unit}}',
+  carbsPer100: '{{value, number}} g de glucides / 100 {{portionUnit}}',
   carbsNotGiven: 'Glucides non indiqués',
   notGiven: 'Non indiqué',
   kcal: '{{value, number}} kcal',
@@ -169,7 +169,7 @@ export const scanner = {
   },
   comparison: {
     title: 'Comparer',
-    fewerCarbs: '{{name}} : {{value, number}} g de glucides en moins pour 100 {{unit}}.',
+    fewerCarbs: '{{name}} : {{value, number}} g de glucides en moins pour 100 {{portionUnit}}.',
     sameCarbs: 'Les deux contiennent autant de glucides.',
   },
 }

@@ -56,7 +56,7 @@ function CarbVerdict({ first, second }: { first: ScannedProduct; second: Scanned
       : t('scanner.comparison.fewerCarbs', {
           name: (differenceG < 0 ? first : second).name,
           value: Math.abs(differenceG),
-          unit: getPortionUnit(first),
+          portionUnit: getPortionUnit(first),
         })
   return <Notice icon={Scale} message={message} />
 }

@@ -44,7 +44,7 @@ export function describeCarbs(t: TFunction, product: NutritionLabel): string {
   if (carbsG === null) return t('scanner.carbsNotGiven')
   return t('scanner.carbsPer100', {
     value: roundToDecimals(carbsG, 2),
-    unit: getPortionUnit(product),
+    portionUnit: getPortionUnit(product),
   })
 }
 
