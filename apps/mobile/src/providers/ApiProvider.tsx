@@ -15,7 +15,7 @@ export function ApiProvider({ children }: PropsWithChildren) {
       createApiClient({
         baseUrl: apiUrl,
         tokenStore,
-        onUnauthorized: () => saveSettings({ account: null }),
+        onUnauthorized: () => saveSettings({ account: null, hasSessionExpired: true }),
       }),
     [apiUrl, tokenStore, saveSettings],
   )

@@ -6,7 +6,7 @@ export interface Account {
   /** Trimmed and in lower case. */
   email: string
   userId: string
-  /** Whether the latest sign-in created the account on the server. */
+  /** True from a first sign-up until local data is deleted. Otherwise onboarding offers a restore. */
   isNew: boolean
 }
 
@@ -18,6 +18,8 @@ export interface DeviceSettings {
   noticeAcceptedAt: string | null
   /** The owner of the stored token. */
   account: Account | null
+  /** True from a 401 until the next sign-in, so that Welcome can say what happened. */
+  hasSessionExpired: boolean
 }
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
@@ -25,6 +27,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   appearance: 'system',
   noticeAcceptedAt: null,
   account: null,
+  hasSessionExpired: false,
 }
 
 const SETTING_TABLE: Table<{ name: string; value: string }> = {

@@ -80,6 +80,7 @@ describe('sign-in', () => {
     })
 
     expect(await screen.findByRole('button', { name: 'Sign in or sign up' })).toBeOnTheScreen()
+    expect(screen.getByText(/^You have been signed out/)).toBeOnTheScreen()
   })
 })
 

@@ -27,7 +27,10 @@ export function useVerifyCode() {
     async mutationFn(verification: CodeVerification) {
       const { token, userId, isNew } = await apiClient.verifyCode(verification)
       await tokenStore.saveToken(token)
-      await saveSettings({ account: { email: verification.email, userId, isNew } })
+      await saveSettings({
+        account: { email: verification.email, userId, isNew },
+        hasSessionExpired: false,
+      })
     },
   })
 }

@@ -5,6 +5,8 @@ export const account = {
   notice:
     'I understand that Steadyfork is not a medical device. I will take medical questions to a healthcare professional.',
   noticeRequired: 'Please tick the box to continue',
+  sessionExpired:
+    'You have been signed out. Your records are still on this phone: sign in to see them.',
   signIn: 'Sign in or sign up',
   emailTitle: 'What’s your email?',
   emailMessage: 'We’ll send you a six-digit code. There’s no password to remember.',

@@ -5,6 +5,8 @@ export const account = {
   notice:
     'Je comprends que Steadyfork n’est pas un dispositif médical. Je poserai mes questions médicales à un professionnel de santé.',
   noticeRequired: 'Cochez la case pour continuer',
+  sessionExpired:
+    'Votre session a pris fin. Vos données sont toujours sur ce téléphone : reconnectez-vous pour les retrouver.',
   signIn: 'Se connecter ou s’inscrire',
   emailTitle: 'Quelle est votre adresse e-mail ?',
   emailMessage: 'Nous vous enverrons un code à six chiffres. Aucun mot de passe à retenir.',

@@ -6,16 +6,18 @@ import { Card } from '../../components/Card'
 import { CheckMark } from '../../components/CheckMark'
 import { FieldError } from '../../components/FieldError'
 import { Logo } from '../../components/Logo'
-import { ErrorNotice } from '../../components/Notice'
+import { ErrorNotice, Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useAcceptNotice } from '../../hooks/account/useSignIn'
 import type { ScreenProps } from '../../navigation/routes'
+import { useDeviceSettings } from '../../providers/contexts'
 import { WelcomeCollage } from './WelcomeCollage'
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation()
+  const { hasSessionExpired } = useDeviceSettings().settings
   const acceptNotice = useAcceptNotice()
   const [isAccepted, setIsAccepted] = useState(false)
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false)
@@ -37,6 +39,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Screen footer={footer}>
       <WelcomeCollage />
+      {hasSessionExpired && <Notice tone="warning" message={t('account.sessionExpired')} />}
       <Logo />
       <Text role="heading" variant="title" style={styles.headline}>
         {t('account.headline')}
