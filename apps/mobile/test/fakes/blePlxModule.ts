@@ -106,7 +106,9 @@ class Radio {
   write(path: string, bytes: Uint8Array): void {
     this.accessCharacteristic('write', path)
     const characteristics = this.peripheral.listCharacteristics()
-    const activePaths = [...this.monitors.values()].filter((m) => m.isActive).map((m) => m.path)
+    const activePaths = [...this.monitors.values()]
+      .filter((monitor) => monitor.isActive)
+      .map((monitor) => monitor.path)
     const isSubscribed = NOTIFYING_PATHS.every(
       (notifyingPath) => !characteristics.has(notifyingPath) || activePaths.includes(notifyingPath),
     )

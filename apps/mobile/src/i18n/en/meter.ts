@@ -48,6 +48,7 @@ export const meter = {
   },
   summary: {
     title: 'Your diary is up to date',
+    titleWithSkipped: 'Sync finished',
     new_one: '{{count, number}} new',
     new_other: '{{count, number}} new',
     duplicates_one: '{{count, number}} duplicate skipped',

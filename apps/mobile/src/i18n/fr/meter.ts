@@ -1,5 +1,5 @@
 export const meter = {
-  title: 'Lecteur de glycémie',
+  title: 'Mon lecteur',
   search: 'Rechercher mon lecteur',
   searchAgain: 'Relancer la recherche',
   showInstructions: 'Comment l’associer',
@@ -51,6 +51,7 @@ export const meter = {
   },
   summary: {
     title: 'Votre carnet est à jour',
+    titleWithSkipped: 'Synchro terminée',
     new_one: '{{count, number}} nouvelle mesure',
     new_other: '{{count, number}} nouvelles mesures',
     duplicates_one: '{{count, number}} doublon ignoré',

@@ -27,7 +27,7 @@ export interface MeterIllustrationProps {
 export function MeterIllustration({
   badgeIcon,
   isWarning,
-  displayText = '– – –',
+  displayText = '– –',
   isPulsing,
   size,
 }: MeterIllustrationProps & { size: number }) {
@@ -46,7 +46,13 @@ export function MeterIllustration({
       <Animated.View style={[styles.halo, { backgroundColor: colors.primaryContainer }, pulse]} />
       <View>
         <Svg width={size} height={size} viewBox="0 0 216 216">
-          <Circle cx={108} cy={108} r={78} fill={colors.summaryInRange} opacity={0.25} />
+          <Circle
+            cx={108}
+            cy={108}
+            r={78}
+            fill={colors.summaryInRange}
+            opacity={isDark ? 0.08 : 0.25}
+          />
           <Rect x={101} y={14} width={14} height={36} rx={3} fill={colors.carbs} />
           <Rect
             x={66}
@@ -55,6 +61,9 @@ export function MeterIllustration({
             height={132}
             rx={26}
             fill={isDark ? colors.summaryEnd : colors.summaryStart}
+            stroke={isDark ? colors.summaryInRange : colors.transparent}
+            strokeOpacity={isDark ? 0.4 : 0}
+            strokeWidth={2}
           />
           <Rect x={78} y={60} width={60} height={56} rx={11} fill={colors.onSummary} />
           <SvgText

@@ -3,7 +3,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
@@ -11,6 +11,8 @@ import { ListRow } from '../../components/ListRow'
 import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
 import { SPACING } from '../../theme'
 import { useMeterText } from './useMeterText'
+
+const MIN_WIDTH_FOR_ICON = 360
 
 interface Props extends PropsWithChildren {
   meter: Meter
@@ -22,6 +24,7 @@ export function PairedMeterCard({ meter, onSync, children }: Props) {
   const { t } = useTranslation()
   const { getMeterName, describeLastSync } = useMeterText()
   const isCramped = useIsCrampedLayout()
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isCramped
   const name = getMeterName(meter)
 
   const syncButton = (
@@ -39,7 +42,7 @@ export function PairedMeterCard({ meter, onSync, children }: Props) {
     <Card style={[styles.card, isCramped && styles.crampedCard]}>
       <ListRow
         isTitleStrong
-        leading={<IconTile icon={Bluetooth} />}
+        leading={hasIcon && <IconTile icon={Bluetooth} />}
         title={name}
         subtitle={describeLastSync(meter)}
         trailing={isCramped ? null : syncButton}

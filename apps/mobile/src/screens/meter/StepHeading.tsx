@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native'
 import { Column } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
@@ -7,6 +7,7 @@ import { SPACING } from '../../theme'
 import { MeterIllustration, type MeterIllustrationProps } from './MeterIllustration'
 
 const ILLUSTRATION_SIZES = { regular: 216, compact: 148 }
+const MIN_TALL_SCREEN_HEIGHT = 700
 
 interface Props extends MeterIllustrationProps {
   title: string
@@ -17,7 +18,8 @@ interface Props extends MeterIllustrationProps {
 /** The drawn meter with a title and a message. A screen reader announces each new title. */
 export function StepHeading({ title, message, isCompact, ...illustrationProps }: Props) {
   const isCramped = useIsCrampedLayout()
-  const size = isCompact || isCramped ? ILLUSTRATION_SIZES.compact : ILLUSTRATION_SIZES.regular
+  const isShortScreen = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT
+  const size = ILLUSTRATION_SIZES[isCompact || isCramped || isShortScreen ? 'compact' : 'regular']
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
 
@@ -35,6 +37,6 @@ export function StepHeading({ title, message, isCompact, ...illustrationProps }:
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  heading: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   title: { marginTop: SPACING.md },
 })

@@ -2,9 +2,11 @@ import type { ImportSummary } from '@steadyfork/core'
 import Clock from 'lucide-react-native/icons/clock'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Notice } from '../../components/Notice'
 import { Text } from '../../components/Text'
+import { SPACING } from '../../theme'
 import { useMeterText } from './useMeterText'
 
 const COLLAPSED_LINE_COUNT = 5
@@ -21,7 +23,9 @@ function CollapsibleLines({ lines }: { lines: string[] }) {
   const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT)
   return (
     <>
-      <Text variant="labelStrong">{visibleLines.join('\n')}</Text>
+      <Text variant="labelStrong" style={styles.lines}>
+        {visibleLines.join('\n')}
+      </Text>
       {visibleLines.length < lines.length && (
         <Button
           isCompact
@@ -69,3 +73,5 @@ export function SummaryNotices({ summary, hasClockDrifted }: Props) {
     </>
   )
 }
+
+const styles = StyleSheet.create({ lines: { marginTop: SPACING.sm } })

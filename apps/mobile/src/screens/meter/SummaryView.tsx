@@ -64,6 +64,9 @@ export function SummaryView({ summary, hasClockDrifted, isInterrupted, onRetry }
   const navigation = useStackNavigation()
   const { newCount, duplicateCount, lastValueMgdl } = summary
 
+  const completedTitle = t(
+    summary.futureTimes.length > 0 ? 'meter.summary.titleWithSkipped' : 'meter.summary.title',
+  )
   const message = [
     t('meter.summary.new', { count: newCount }),
     t('meter.summary.duplicates', { count: duplicateCount }),
@@ -88,7 +91,7 @@ export function SummaryView({ summary, hasClockDrifted, isInterrupted, onRetry }
         displayText={
           lastValueMgdl === null ? undefined : formatGlucose(locale, lastValueMgdl, glucoseUnit)
         }
-        title={t(isInterrupted ? 'meter.interrupted.title' : 'meter.summary.title')}
+        title={isInterrupted ? t('meter.interrupted.title') : completedTitle}
         message={message}
       />
       {isInterrupted && <Notice tone="warning" message={t('meter.interrupted.message')} />}
