@@ -11,6 +11,7 @@ async function signOut(app: App) {
   await app.openTab('Home')
   await app.pressButton('Settings')
   await app.pressButton(/^Sign out/)
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
 }
 
 test('two accounts on one phone keep their records apart', async ({ app }) => {

@@ -74,9 +74,13 @@ export async function findAccessibilityProblems({ page }: App): Promise<string[]
     // These concern keyboard focus in a browser, which the phone app does not have.
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
     .analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
+  return (
+    violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
+      // PickerRow's picker is invisible by design: the row beneath it shows the text.
+      .filter((problem) => !problem.startsWith('color-contrast: <select'))
+  )
 }
 
 /** Saves the current screen in every variant as screenshots/<variant>/<name>.png, and scans it. */
