@@ -1,4 +1,4 @@
-export { ApiError, isApiError, type ApiErrorCode } from './ApiError'
+export { ApiError, isApiError } from './ApiError'
 export { createApiClient, type ApiClient, type TokenStore } from './createApiClient'
 export { recipeSchema } from './responseSchemas'
 export type * from './types'
