@@ -60,6 +60,7 @@ test('readings beside meals', async ({ app }) => {
     .getByRole('button', /^After meal.* carbs/)
     .first()
     .click()
+  await expect(app.getByRole('heading', 'Which meal did you eat?')).toBeVisible()
   await captureScreen(app, 'reading-edit')
   await app.pressButton('Back')
 

@@ -23,6 +23,7 @@ export const diary = {
   deleted: 'Reading deleted',
   chart: {
     period: 'Period',
+    filtered: '{{name}} only',
     dayCount: '{{count}} days',
     empty: 'No readings in the last {{count}} days',
     summary_one:

@@ -17,12 +17,13 @@ export const diary = {
   filter: 'Filtrer par moment',
   allContexts: 'Toutes',
   showAll: 'Voir toutes les mesures',
-  empty: 'Aucune mesure – ajoutez-en une',
+  empty: 'Pas encore de mesure',
   emptyHint: 'Saisissez une valeur ou importez les mesures de votre lecteur Bluetooth.',
   noMatch: 'Aucune mesure notée « {{name}} »',
   deleted: 'Mesure supprimée',
   chart: {
     period: 'Période',
+    filtered: '{{name}} seulement',
     dayCount: '{{count}} jours',
     empty: 'Aucune mesure ces {{count}} derniers jours',
     summary_one:
@@ -36,7 +37,7 @@ export const diary = {
     contextMeans: 'Moyenne par moment',
   },
   hba1c: {
-    title: 'Historique de l’HbA1c',
+    title: 'Historique HbA1c',
     latest: 'HbA1c {{value}}',
     latestResult: 'Dernier résultat · {{date}}',
     addHint: 'Ajoutez votre dernier résultat',

@@ -7,10 +7,12 @@ import {
   type Plan,
 } from '@steadyfork/core'
 import type { TFunction } from 'i18next'
+import Circle from 'lucide-react-native/icons/circle'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { ListCard } from '../../components/Card'
-import { CheckMark } from '../../components/CheckMark'
+import { Icon } from '../../components/Icon'
 import { QueryState } from '../../components/QueryState'
 import { RecipeImage } from '../../components/RecipeImage'
 import { SectionHeader } from '../../components/SectionHeader'
@@ -71,7 +73,11 @@ function MealChoiceRow({ choice, isSelected, onPress }: RowProps) {
           </Text>
         )}
       </Column>
-      <CheckMark isChecked={isSelected} />
+      <Icon
+        icon={isSelected ? CircleCheck : Circle}
+        size={26}
+        color={isSelected ? 'primary' : 'outline'}
+      />
     </Touchable>
   )
 }

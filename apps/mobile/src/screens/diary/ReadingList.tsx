@@ -56,7 +56,6 @@ export function ReadingList({ pages, header, emptyState, onEndReached }: Props) 
   const rows = useMemo(() => listDayRows(pages.flat()), [pages])
   return (
     <FlashList
-      testID="reading-list"
       data={rows}
       keyExtractor={({ reading }) => reading.id}
       getItemType={({ reading }) => reading.type}

@@ -58,7 +58,7 @@ export function GlucoseRow({
         t(`diary.statuses.${classifyGlucose(valueMgdl, profile)}`),
       ].join(', ')}
     >
-      <Row isWrapping justify="flex-end" style={styles.value}>
+      <Row isWrapping>
         <Text variant="heading">{formatGlucose(locale, valueMgdl, profile.glucoseUnit)}</Text>
         <Column align="flex-end" style={styles.status}>
           <StatusBadge valueMgdl={valueMgdl} />
@@ -92,7 +92,6 @@ export function Hba1cRow({ reading, showsDate }: Props<Hba1cReading>) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '52%', rowGap: 2 },
   // An equal width for all three badges aligns the values of consecutive rows.
   status: { minWidth: 90 },
 })

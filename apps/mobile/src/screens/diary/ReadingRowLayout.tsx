@@ -1,7 +1,7 @@
 import type { Reading } from '@steadyfork/core'
 import type { LucideIcon } from 'lucide-react-native'
 import type { PropsWithChildren } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { IconTile } from '../../components/IconTile'
 import { Column, Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
@@ -11,6 +11,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { SPACING } from '../../theme'
 
 const TILE_SIZE = 40
+const MIN_WIDTH_WITH_TILE = 360
 
 interface Props extends PropsWithChildren {
   reading: Reading
@@ -34,7 +35,9 @@ export function ReadingRowLayout({
 }: Props) {
   const navigation = useStackNavigation()
   const isCramped = useIsCrampedLayout()
-  const detailStyle = !isCramped && styles.indented
+  const { width, fontScale } = useWindowDimensions()
+  const hasTile = width / fontScale >= MIN_WIDTH_WITH_TILE
+  const detailStyle = hasTile && styles.indented
 
   return (
     <Touchable
@@ -43,7 +46,7 @@ export function ReadingRowLayout({
       style={styles.row}
     >
       <Row gap="md">
-        {!isCramped && (
+        {hasTile && (
           <IconTile
             icon={icon}
             size={TILE_SIZE}
@@ -56,8 +59,9 @@ export function ReadingRowLayout({
             {subtitle}
           </Text>
         </Column>
-        {children}
+        {!isCramped && children}
       </Row>
+      {isCramped && children}
       {mealText ? (
         <Text variant="captionStrong" color="primary" style={detailStyle}>
           {mealText}

@@ -10,17 +10,19 @@ import ChartLine from 'lucide-react-native/icons/chart-line'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { Badge } from '../../components/Badge'
 import { Card, Divider } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { QueryState } from '../../components/QueryState'
 import { SegmentedControl } from '../../components/SegmentedControl'
-import { Column } from '../../components/Stack'
+import { Column, Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { useRecentGlucoseReadings } from '../../hooks/diary/useReadings'
 import { describeChart } from '../../i18n/glucoseText'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
 import { GlucoseChart } from './GlucoseChart'
+import { CONTEXT_ICONS } from './readingStyles'
 import { ContextMeans, TrendFigures } from './TrendFigures'
 
 const DAY_COUNTS = [7, 30, 90]
@@ -89,6 +91,14 @@ export function TrendCard({ context }: Props) {
         value={dayCount}
         onChange={setDayCount}
       />
+      {context && (
+        <Row>
+          <Badge
+            icon={CONTEXT_ICONS[context]}
+            label={t('diary.chart.filtered', { name: t(`diary.contexts.${context}`) })}
+          />
+        </Row>
+      )}
       <QueryState query={query} skeletonHeights={[160, 48, 64]}>
         {({ range, readings }) => <Trend context={context} range={range} readings={readings} />}
       </QueryState>

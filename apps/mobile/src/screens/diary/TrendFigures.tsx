@@ -1,6 +1,6 @@
 import type { ContextStatistics, GlucoseStatistics } from '@steadyfork/core'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Column, Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
@@ -48,26 +48,38 @@ export function ContextMeans({ contextStatistics }: { contextStatistics: Context
   const { colors } = useTheme()
   const locale = useLocale()
   const { glucoseUnit } = useProfile()
+  const isCramped = useIsCrampedLayout()
 
   return (
     <Column gap="xs" style={[styles.panel, { backgroundColor: colors.background }]}>
       <Text variant="captionStrong" color="textSecondary">
         {t('diary.chart.contextMeans')}
       </Text>
-      <Row isWrapping gap="lg" style={styles.means}>
+      <View style={styles.means}>
         {contextStatistics.map(({ context, meanMgdl }) => (
-          <Row key={context} accessible justify="space-between" style={styles.mean}>
+          <Row
+            key={context}
+            accessible
+            justify="space-between"
+            style={isCramped ? styles.crampedMean : styles.mean}
+          >
             <Text variant="caption">{t(`diary.contexts.${context}`)}</Text>
             <Text variant="labelStrong">{formatGlucose(locale, meanMgdl, glucoseUnit)}</Text>
           </Row>
         ))}
-      </Row>
+      </View>
     </Column>
   )
 }
 
 const styles = StyleSheet.create({
   panel: { padding: SPACING.md, borderRadius: RADIUS.small },
-  means: { rowGap: 2, justifyContent: 'space-between' },
-  mean: { minWidth: '46%' },
+  means: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xs,
+  },
+  mean: { width: '47%' },
+  crampedMean: { width: '100%' },
 })

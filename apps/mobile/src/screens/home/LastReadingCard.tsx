@@ -67,12 +67,16 @@ function LastReading({ reading }: { reading: GlucoseReading }) {
         </Row>
       </Row>
       <Row isWrapping justify="space-between">
-        <SummaryValue
-          value={formatGlucose(locale, reading.valueMgdl, profile.glucoseUnit)}
-          unit={t(`common.glucoseUnits.${profile.glucoseUnit}`)}
-          color={status === 'in_range' ? 'onSummary' : summaryColor}
-        />
-        <AddButton label={t('diary.lastReading.add')} />
+        <Row style={styles.value}>
+          <SummaryValue
+            value={formatGlucose(locale, reading.valueMgdl, profile.glucoseUnit)}
+            unit={t(`common.glucoseUnits.${profile.glucoseUnit}`)}
+            color={status === 'in_range' ? 'onSummary' : summaryColor}
+          />
+        </Row>
+        <Column style={styles.action}>
+          <AddButton label={t('diary.lastReading.add')} />
+        </Column>
       </Row>
       <RangeScale valueMgdl={reading.valueMgdl} />
     </Column>
@@ -109,5 +113,8 @@ export function LastReadingCard() {
 
 const styles = StyleSheet.create({
   caption: { flexGrow: 1, flexBasis: '55%' },
+  // The button keeps its size beside the value, and fills its own line when it wraps.
+  value: { flexGrow: 100, maxWidth: '100%' },
+  action: { flexGrow: 1 },
   badge: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
 })
