@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Pulse the pepper, onion, garlic and coriander to a coarse sofrito. Halve the thighs and rub with the paprika, oregano and salt.
   - Brown the chicken in the oil in a casserole over a medium-high heat for 6 minutes. Add the sofrito and fry for 4 minutes.
-  - Stir in the passata, olives, rinsed rice and 250 ml water. Cover tightly and cook on low for 30 minutes until the rice is tender and the chicken cooked through.
+  - Stir in the passata, olives, rinsed rice and 180 ml water. Cover tightly and cook on low for 30 minutes until the rice is tender and the chicken cooked through.
   - Scatter in the peas, cover and cook for 4 minutes, then rest for 5 before forking through.
 illustration: { layout: pilaf, blended: [] }

@@ -1,7 +1,7 @@
 title: Baked chilaquiles verdes
 mealType: breakfast
 cuisine: Mexican
-prepMinutes: 40
+prepMinutes: 45
 servings: 2
 ingredients:
   corn tortilla: 5
@@ -20,5 +20,5 @@ steps:
   - Heat the oven to 200 °C (180 °C fan). Roughly chop the peppers, jalapeños and onion, toss with the garlic and half the oil and roast for 18 minutes.
   - Brush the tortillas with the remaining oil, cut into triangles and bake alongside for 10 minutes, until crisp.
   - Blend the vegetables with the spinach, coriander, lime juice, salt and 150 ml water. Toss with the tortillas in a baking dish.
-  - Crack in the eggs, crumble over the feta and bake for 8 minutes, until set.
+  - Crack in the eggs, crumble over the feta and bake for 10–12 minutes, until the whites are set.
 illustration: { layout: skillet_eggs, blended: [green pepper, fresh coriander, spinach] }

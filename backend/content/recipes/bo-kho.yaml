@@ -1,7 +1,7 @@
 title: Bò kho
 mealType: dinner
 cuisine: Vietnamese
-prepMinutes: 135
+prepMinutes: 150
 servings: 4
 ingredients:
   lean stewing beef: 600 g

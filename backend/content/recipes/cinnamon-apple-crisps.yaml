@@ -1,7 +1,7 @@
 title: Cinnamon apple crisps
 mealType: snack
 cuisine: American
-prepMinutes: 135
+prepMinutes: 145
 servings: 3
 ingredients:
   apple: 2

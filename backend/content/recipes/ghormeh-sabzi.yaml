@@ -1,7 +1,7 @@
 title: Ghormeh sabzi
 mealType: dinner
 cuisine: Persian
-prepMinutes: 130
+prepMinutes: 145
 servings: 4
 ingredients:
   lean lamb leg: 450 g
@@ -21,5 +21,5 @@ steps:
   - Brown the cubed lamb and chopped onion in a third of the oil over a medium-high heat. Add the turmeric, salt and 600 ml water and bring to a simmer.
   - Chop the herbs, spinach and spring onions very finely. Fry in the remaining oil over a medium heat for 15 minutes until dark, then add the fenugreek.
   - Stir into the lamb with a few strips of lime zest, cover and simmer for 75 minutes.
-  - Add the beans and lime juice and cook for 25 minutes more while you boil the rice. Drain and serve together.
+  - Add the beans and lime juice and cook for 25 minutes more. Meanwhile, boil the rice for 25 minutes, drain and serve with the stew.
 illustration: { layout: stew, blended: [fresh parsley, fresh coriander, spinach] }

@@ -1,7 +1,7 @@
 title: Kabuli pulao
 mealType: dinner
 cuisine: Afghan
-prepMinutes: 100
+prepMinutes: 110
 servings: 4
 ingredients:
   lean lamb leg: 500 g

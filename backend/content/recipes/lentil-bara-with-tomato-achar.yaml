@@ -17,6 +17,6 @@ ingredients:
 steps:
   - Soak the dal and lentils for 3 hours. Drain and blend with the ginger, cumin, half the salt and just enough water for a thick, fluffy paste.
   - Grill the tomatoes, chilli and unpeeled garlic on high for 10 minutes, until charred. Toast the sesame seeds, then peel the garlic and blend all four with the remaining salt.
-  - Spread spoonfuls of paste 1 cm thick in the oil over a medium heat. Fry for 4 minutes a side, until cooked through.
+  - Heat the oil over a medium heat, drop in spoonfuls of the lentil paste and flatten to 1 cm. Fry for 4 minutes a side, until cooked through.
   - Serve with the achar.
 illustration: { layout: patties, blended: [dried moong dal, dried red lentils] }

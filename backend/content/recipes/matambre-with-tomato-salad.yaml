@@ -1,7 +1,7 @@
 title: Matambre with tomato salad
 mealType: dinner
 cuisine: Argentinian
-prepMinutes: 110
+prepMinutes: 120
 servings: 4
 ingredients:
   lean beef steak: 550 g

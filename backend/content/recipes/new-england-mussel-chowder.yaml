@@ -16,7 +16,7 @@ ingredients:
   fresh parsley: 8 g
   black pepper: 0.25 tsp
 steps:
-  - Scrub the mussels, discarding any that stay open when tapped. Steam with 300 ml water in a covered pan for 4 minutes. Strain and keep the liquid, discard any still shut and shell the rest.
+  - Scrub the mussels, discarding any that stay open when tapped. Steam with 300 ml water in a covered pan for 4 minutes. Strain, keeping the liquid. Discard any mussels still shut and shell the rest.
   - Dice the bacon, onion and celery and fry in the oil over a medium heat for 6 minutes.
   - Add the cubed potatoes, thyme and mussel liquid and simmer for 12 minutes, until soft. Add the beans and crush lightly.
   - Stir in the milk and mussels, heat without boiling and add the pepper and chopped parsley.

@@ -16,7 +16,7 @@ ingredients:
   black pepper: 0.25 tsp
 steps:
   - Finely chop the shallot and leave it in the vinegar for 5 minutes, then whisk in the mustard, oil and pepper.
-  - Toast the walnuts in a dry pan over a medium heat for 3 minutes and tip out. Warm the rinsed lentils in the pan with a splash of water for 2 minutes.
+  - Toast the walnuts in a dry pan over a medium heat for 3 minutes and tip out. Warm the rinsed lentils (Puy if you can) in the pan with a splash of water for 2 minutes.
   - Stir the dressing into the lentils and fold in the rocket and diced beetroot.
   - Top with nuggets of goat's cheese and the broken walnuts.
 illustration: { layout: salad, blended: [] }

@@ -1,7 +1,7 @@
 title: Ratatouille with white beans
 mealType: dinner
 cuisine: French
-prepMinutes: 55
+prepMinutes: 65
 servings: 4
 ingredients:
   aubergine: 2

@@ -21,7 +21,7 @@ ingredients:
   olive oil: 3 tbsp
 steps:
   - Slice the squid into rings and sear in the oil in a wide pan over a high heat for 1 minute. Lift out. Soften the diced onion and peppers for 6 minutes.
-  - Add the chopped garlic, paprika and grated tomatoes and cook until thick. Stir in the rice, saffron, stock and 400 ml water. Cover and simmer for 30 minutes.
-  - Scatter over the chopped beans, peas, prawns, squid and scrubbed mussels, discarding any that stay open when tapped. Cover for 8 minutes until the rice is tender and the prawns pink.
+  - Add the chopped garlic, paprika and grated tomatoes and cook until thick. Stir in the rice, saffron, stock and 200 ml water. Cover and simmer for 30 minutes.
+  - Scrub the mussels, discarding any that stay open when tapped. Scatter over the rice with the chopped beans, peas, prawns and squid. Cover for 8 minutes until the rice is tender and the prawns pink.
   - Discard unopened mussels, rest for 5 minutes and serve with lemon wedges.
 illustration: { layout: pilaf, blended: [] }

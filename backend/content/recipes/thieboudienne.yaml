@@ -1,7 +1,7 @@
 title: Thieboudienne
 mealType: dinner
 cuisine: Senegalese
-prepMinutes: 70
+prepMinutes: 75
 servings: 2
 ingredients:
   cod fillet: 300 g
@@ -20,6 +20,6 @@ ingredients:
 steps:
   - Pound the parsley, garlic and deseeded chilli. Cut slits in the cod, stuff with half the paste and chill.
   - Fry the chopped onion in the oil over a medium heat for 6 minutes, then the purée and remaining paste for 3. Add the fish sauce and 500 ml water.
-  - Cut the cabbage, aubergine and carrots into large pieces and simmer, covered, for 18 minutes. Lift out and keep warm.
+  - Cut the cabbage, aubergine and carrots into large pieces and simmer, covered, for 18 minutes. Lift out and keep warm, then boil down to about 220 ml broth.
   - Add the rice, cover and cook on low for 30 minutes, laying the cod on top for the last 10 until it flakes. Serve with the vegetables and lime.
 illustration: { layout: pilaf, blended: [tomato purée] }
