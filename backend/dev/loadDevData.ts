@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
-import type pg from 'pg'
+import type { Logger } from 'pino'
 import { importCatalogue, type Catalogue } from '../src/catalogue/importRepository.js'
 import { CONTENT_DIRECTORY } from '../src/content/contentDirectory.js'
 import { loadCatalogue } from '../src/content/loadCatalogue.js'
+import { createPool } from '../src/database/pool.js'
 import { importProducts } from '../src/products/import/importProducts.js'
 
 const PRODUCTS_PATH = fileURLToPath(new URL('fixtures/products.csv', import.meta.url))
@@ -14,7 +15,13 @@ function readFixtureCatalogue(): Catalogue {
   return { recipes: readFixture('recipes.json'), articles: readFixture('articles.json') }
 }
 
-export async function loadDevData(pool: pg.Pool, source: 'content' | 'fixtures'): Promise<void> {
+export async function loadDevData(
+  databaseUrl: string,
+  logger: Logger,
+  source: 'content' | 'fixtures',
+): Promise<void> {
+  // The server's pool has a query timeout, which an import can exceed.
+  const pool = createPool(databaseUrl, logger)
   await importCatalogue(
     pool,
     source === 'fixtures' ? readFixtureCatalogue() : loadCatalogue(CONTENT_DIRECTORY),
@@ -24,4 +31,5 @@ export async function loadDevData(pool: pg.Pool, source: 'content' | 'fixtures')
       throw new Error(`${PRODUCTS_PATH}, line ${lineNumber}: ${reason}`)
     },
   })
+  await pool.end()
 }

@@ -6,6 +6,9 @@ import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimiter } from './http
 import { createMailSender, type SendMail } from './mail/mailer.js'
 import type { Settings } from './settings.js'
 
+// With the pool's 3 s connection timeout, this stays below the app's 8 s request timeout.
+const DEFAULT_QUERY_TIMEOUT_MS = 3000
+
 export interface Dependencies {
   settings: Settings
   logger: Logger
@@ -18,14 +21,14 @@ export interface Dependencies {
 export function createDependencies(
   settings: Settings,
   logger: Logger,
-  rateLimits = DEFAULT_RATE_LIMITS,
+  { rateLimits = DEFAULT_RATE_LIMITS, queryTimeoutMs = DEFAULT_QUERY_TIMEOUT_MS } = {},
 ): Dependencies {
-  const pool = createPool(settings.databaseUrl, logger)
+  const pool = createPool(settings.databaseUrl, logger, queryTimeoutMs)
   return {
     settings,
     logger,
     pool,
-    rateLimiter: createRateLimiter(pool, settings.authSecret, rateLimits),
+    rateLimiter: createRateLimiter(pool, settings.authSecret, rateLimits, logger),
     sendMail: createMailSender(settings.smtpUrl, settings.mailFrom),
     generateCode: generateRandomCode,
   }

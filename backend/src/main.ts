@@ -9,3 +9,5 @@ await runCommand(async () => {
   const dependencies = createDependencies(readSettings(process.env), createLogger())
   await runServer(createApp(dependencies), dependencies)
 })
+// A socket to an unresponsive PostgreSQL or SMTP server would keep the process alive.
+process.exit(0)

@@ -31,7 +31,9 @@ function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: NodeJS.ProcessEnv,
 ): Output {
-  const result = schema.safeParse(environment)
+  const result = schema.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'A value is required' : undefined),
+  })
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`)
   return result.data
 }

@@ -1,18 +1,11 @@
-import { Router, type Request } from 'express'
-import ipaddr from 'ipaddr.js'
+import { Router } from 'express'
 import type { Dependencies } from '../dependencies.js'
+import { getClientKey } from '../http/clientKey.js'
 import { requireSession } from './requireSession.js'
 import { codeRequestSchema, codeVerificationSchema } from './schemas.js'
 import { sendSignInCode, verifySignInCode } from './service.js'
 import { deleteSession } from './sessionRepository.js'
 import { deleteUser } from './userRepository.js'
-
-/** One IPv6 client controls a whole /64 network, so the network is the key. */
-function getClientKey({ ip = '' }: Request): string {
-  if (!ipaddr.IPv6.isValid(ip)) return ip
-  const address = ipaddr.process(ip)
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString()
-}
 
 export function createAuthRouter(dependencies: Dependencies): Router {
   const { pool, rateLimiter } = dependencies
@@ -20,14 +13,14 @@ export function createAuthRouter(dependencies: Dependencies): Router {
 
   router.post('/auth/request', async (request, response) => {
     const body = codeRequestSchema.parse(request.body)
-    await rateLimiter.consume('codeRequestsPerClient', getClientKey(request))
+    await rateLimiter.consume('codeRequestsPerClient', getClientKey(request.ip))
     await sendSignInCode(dependencies, body)
     response.status(204).end()
   })
 
   router.post('/auth/verify', async (request, response) => {
     const body = codeVerificationSchema.parse(request.body)
-    await rateLimiter.consume('codeAttemptsPerClient', getClientKey(request))
+    await rateLimiter.consume('codeAttemptsPerClient', getClientKey(request.ip))
     response.json(await verifySignInCode(dependencies, body))
   })
 

@@ -27,8 +27,10 @@ export async function sendSignInCode(
   try {
     await sendMail(buildSignInMail(email, code, language))
   } catch (error) {
-    await rateLimiter.refund('codeResend', email)
-    await rateLimiter.refund('codeRequestsPerAddress', email)
+    await Promise.all([
+      rateLimiter.refund('codeResend', email),
+      rateLimiter.refund('codeRequestsPerAddress', email),
+    ])
     throw error
   }
 }

@@ -1,8 +1,8 @@
 import { migrateDatabase } from '../database/migrate.js'
 import { readDatabaseUrl } from '../settings.js'
-import { runCommand } from './runCommand.js'
+import { runDatabaseCommand } from './runCommand.js'
 
-await runCommand(async () => {
+await runDatabaseCommand(async () => {
   const names = await migrateDatabase(readDatabaseUrl(process.env))
   console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'The database is up to date')
 })

@@ -1,6 +1,6 @@
 import type pg from 'pg'
 import { describeError } from '../content/ContentError.js'
-import { createPool } from '../database/pool.js'
+import { createPool, verifyConnection } from '../database/pool.js'
 import { loadEnvironmentFile } from '../environmentFile.js'
 import { createLogger } from '../logger.js'
 import { readDatabaseUrl } from '../settings.js'
@@ -19,6 +19,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
 export function runDatabaseCommand(command: (pool: pg.Pool) => Promise<void>): Promise<void> {
   return runCommand(async () => {
     const pool = createPool(readDatabaseUrl(process.env), createLogger())
+    await verifyConnection(pool)
     await command(pool)
     await pool.end()
   })

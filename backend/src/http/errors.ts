@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from 'express'
 import { z } from 'zod'
+import { isDatabaseOutage } from '../database/outage.js'
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
@@ -48,6 +49,9 @@ function convertToHttpError(error: unknown): HttpError {
   const status = clientErrorSchema.safeParse(error).data?.status
   if (status === 413) return new HttpError('payload_too_large', 'The request body is too large')
   if (status) return new HttpError('invalid_request', 'The request is malformed')
+  if (isDatabaseOutage(error)) {
+    return new HttpError('database_unavailable', 'The database did not answer', { cause: error })
+  }
   return new HttpError('internal_error', 'Internal server error', { cause: error })
 }
 
@@ -55,5 +59,7 @@ export const handleError: ErrorRequestHandler = (error, request, response, _next
   const { code, message, retryAfterSeconds, cause } = convertToHttpError(error)
   if (cause) request.log.error({ error: cause }, message)
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
+  // A failed image request already has the image's type and cache lifetime.
+  response.type('json').set('Cache-Control', 'no-store')
   response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, retryAfterSeconds })
 }

@@ -1,4 +1,5 @@
 import type pg from 'pg'
+import type { Logger } from 'pino'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import { computeKeyedHash } from '../auth/secrets.js'
 import type { Queryable } from '../database/pool.js'
@@ -20,11 +21,17 @@ export type RateLimits = typeof DEFAULT_RATE_LIMITS
 export interface RateLimiter {
   /** Counts one use, and throws a 429 when `key` is over the limit. */
   consume(limitName: keyof RateLimits, key: string): Promise<void>
+  /** Takes one use back. A failure is only logged, so that it cannot replace the request's result. */
   refund(limitName: keyof RateLimits, key: string): Promise<void>
 }
 
 /** The counters are in PostgreSQL, so the limits hold across server instances. */
-export function createRateLimiter(pool: pg.Pool, secret: string, limits: RateLimits): RateLimiter {
+export function createRateLimiter(
+  pool: pg.Pool,
+  secret: string,
+  limits: RateLimits,
+  logger: Logger,
+): RateLimiter {
   const createCounter = (limitName: keyof RateLimits) =>
     new RateLimiterPostgres({
       ...limits[limitName],
@@ -51,8 +58,13 @@ export function createRateLimiter(pool: pg.Pool, secret: string, limits: RateLim
     async refund(limitName, key) {
       const counter = createCounter(limitName)
       const hashedKey = computeKeyedHash(secret, key)
-      // With one point per window, rejected requests have raised the counter above 1.
-      await (limits[limitName].points === 1 ? counter.delete(hashedKey) : counter.reward(hashedKey))
+      try {
+        // With one point per window, rejected requests have raised the counter above 1.
+        if (limits[limitName].points === 1) await counter.delete(hashedKey)
+        else await counter.reward(hashedKey)
+      } catch (error) {
+        logger.warn({ error, limitName }, 'rate limit refund failed')
+      }
     },
   }
 }

@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout'
 import { HttpError } from '../http/errors.js'
 
 // Below the app's 8 s request timeout.
-const DEFAULT_DEADLINE_MS = 5000
+const DEFAULT_TIMEOUT_MS = 5000
 
 export interface Mail {
   to: string
@@ -19,18 +19,18 @@ export type SendMail = (mail: Mail) => Promise<void>
 export function createMailSender(
   smtpUrl: string,
   from: string,
-  deadlineMs = DEFAULT_DEADLINE_MS,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
 ): SendMail {
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: deadlineMs,
-    greetingTimeout: deadlineMs,
-    socketTimeout: deadlineMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   })
   return async (mail) => {
     try {
-      // The transport's timeouts apply per reply, so a slow server needs an overall deadline too.
-      await pTimeout(transport.sendMail({ from, ...mail }), { milliseconds: deadlineMs })
+      // The transport's timeouts apply per reply, so a slow server needs an overall timeout too.
+      await pTimeout(transport.sendMail({ from, ...mail }), { milliseconds: timeoutMs })
     } catch (cause) {
       throw new HttpError('mail_unavailable', 'The SMTP server did not accept the mail', { cause })
     }

@@ -168,6 +168,14 @@ describe('POST /auth/verify', () => {
     expect((await server.verifyCode(CODE)).status).toBe(429)
   })
 
+  it('returns the session when the rate limit refund fails', async () => {
+    const server = await startTestServer()
+    const code = await server.receiveCode()
+    await server.pool.query('ALTER TABLE rate_limits ADD CHECK (points > 0)')
+
+    expect((await server.verifyCode(code)).status).toBe(200)
+  })
+
   it('stores neither the code nor the token in plain text', async () => {
     const server = await startTestServer(FIXED_CODE)
     const { body } = await server.verifyCode(await server.receiveCode())

@@ -1,13 +1,10 @@
-import { once } from 'node:events'
-import { createServer, type AddressInfo, type Server } from 'node:net'
+import { createServer, type Server } from 'node:net'
 import { simpleParser, type ParsedMail } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
-import { onTestFinished } from 'vitest'
+import { listenOnLoopback } from './loopback.js'
 
-async function listenOnLoopback(server: Server): Promise<string> {
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  onTestFinished(() => void server.close())
-  return `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`
+async function listenForSmtp(server: Server): Promise<string> {
+  return `smtp://127.0.0.1:${await listenOnLoopback(server)}`
 }
 
 export async function startSmtpServer() {
@@ -22,10 +19,10 @@ export async function startSmtpServer() {
       }, callback)
     },
   })
-  return { smtpUrl: await listenOnLoopback(smtpServer.server), mails }
+  return { smtpUrl: await listenForSmtp(smtpServer.server), mails }
 }
 
 /** Accepts connections and never sends a greeting. */
 export function startStalledSmtpServer(): Promise<string> {
-  return listenOnLoopback(createServer((socket) => socket.resume()))
+  return listenForSmtp(createServer((socket) => socket.resume()))
 }

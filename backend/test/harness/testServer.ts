@@ -10,6 +10,9 @@ import { createLogger } from '../../src/logger.js'
 import { readSettings } from '../../src/settings.js'
 import { startSmtpServer } from './smtpServer.js'
 
+// Longer than in production, so that a loaded machine fails no test.
+const QUERY_TIMEOUT_MS = 50_000
+
 export const EMAIL = 'user@example.com'
 
 export const TEST_ENVIRONMENT = {
@@ -31,6 +34,7 @@ export async function createTestDatabase(): Promise<string> {
 interface TestServerOptions {
   databaseUrl?: string
   rateLimits?: Partial<RateLimits>
+  queryTimeoutMs?: number
   overrides?: Partial<Dependencies>
 }
 
@@ -41,7 +45,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const dependencies = createDependencies(
     readSettings({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl }),
     createLogger({ write: (line) => logLines.push(line) }),
-    { ...DEFAULT_RATE_LIMITS, ...options.rateLimits },
+    {
+      rateLimits: { ...DEFAULT_RATE_LIMITS, ...options.rateLimits },
+      queryTimeoutMs: options.queryTimeoutMs ?? QUERY_TIMEOUT_MS,
+    },
   )
   const httpServer = createApp({ ...dependencies, ...options.overrides }).listen(0, '127.0.0.1')
   await once(httpServer, 'listening')

@@ -1,5 +1,8 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
 import { describe, expect, it } from 'vitest'
 import { getDatabaseUrl, runAdminQuery } from '../../dev/databases.js'
+import { CONTENT_DIRECTORY } from '../../src/content/contentDirectory.js'
 import { runTransaction } from '../../src/database/pool.js'
 import { findSchemaErrors } from '../harness/openApi.js'
 import { startTestServer } from '../harness/testServer.js'
@@ -19,6 +22,18 @@ describe('errors', () => {
     const response = await http.post('/auth/request').type('json').send('{"email":')
 
     expect(response.body.code).toBe('invalid_request')
+  })
+
+  it('are uncached JSON for a failed image request', async () => {
+    const { http } = await startTestServer()
+    const [fileName] = readdirSync(join(CONTENT_DIRECTORY, 'images'))
+
+    const response = await http.get(`/images/${fileName}`).set('If-Match', '"other"')
+
+    expect(response).toMatchObject({
+      type: 'application/json',
+      headers: { 'cache-control': 'no-store' },
+    })
   })
 
   it('are JSON for an oversized body', async () => {
