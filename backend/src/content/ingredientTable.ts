@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { aisleSchema, proteinGroupSchema, recipeTagSchema } from '../recipes/schemas.js'
 import { ContentError, convertAll } from './ContentError.js'
 
-const figureSchema = z
+const decimalSchema = z
   .string()
   .regex(/^\d+(\.\d+)?$/, 'expected a number with a decimal point')
   .transform(Number)
@@ -16,21 +16,21 @@ const ingredientRowSchema = z
     plural_name: z.string(),
     aisle: aisleSchema,
     unit: z.enum(['g', 'ml', 'tsp', 'piece']),
-    grams_per_unit: figureSchema,
+    grams_per_unit: decimalSchema,
     tags: z
       .string()
       .transform((text) => text.split(' ').filter(Boolean))
       .pipe(z.array(recipeTagSchema)),
     protein_group: z.union([proteinGroupSchema, z.literal('')]),
     has_free_sugars: z.enum(['0', '1']),
-    kcal: figureSchema,
-    carbs_total_g: figureSchema,
-    fibre_g: figureSchema,
-    sugars_g: figureSchema,
-    fat_g: figureSchema,
-    sat_fat_g: figureSchema,
-    protein_g: figureSchema,
-    sodium_mg: figureSchema,
+    kcal: decimalSchema,
+    carbs_total_g: decimalSchema,
+    fibre_g: decimalSchema,
+    sugars_g: decimalSchema,
+    fat_g: decimalSchema,
+    sat_fat_g: decimalSchema,
+    protein_g: decimalSchema,
+    sodium_mg: decimalSchema,
     usda_id: z.string().regex(/^\d{5}$/, 'expected five digits'),
   })
   .transform((row) => ({

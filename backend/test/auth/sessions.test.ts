@@ -76,6 +76,16 @@ describe('purgeExpiredRows', () => {
     expect((await pool.query(LIST_ROWS_QUERY)).rowCount).toBe(0)
   })
 
+  it('deletes expired rate limit counters', async () => {
+    const { pool, signIn } = await startTestServer()
+    await signIn()
+    await pool.query('UPDATE rate_limits SET expire = 0')
+
+    await purgeExpiredRows(pool)
+
+    expect((await pool.query('SELECT FROM rate_limits')).rowCount).toBe(0)
+  })
+
   it('keeps unexpired codes and sessions', async () => {
     const { pool, signIn } = await startTestServer()
     await signIn()

@@ -61,8 +61,15 @@ describe('a request', () => {
   })
 })
 
-describe('a statement that exceeds the query timeout', () => {
-  it('is cancelled in PostgreSQL', async () => {
+describe('createPool', () => {
+  it('sets no statement timeout by default, so that imports can run long', async () => {
+    const pool = createPool(await createTestDatabase(), createLogger())
+    onTestFinished(() => pool.end())
+
+    expect((await pool.query('SHOW statement_timeout')).rows).toEqual([{ statement_timeout: '0' }])
+  })
+
+  it('has PostgreSQL cancel a statement that exceeds queryTimeoutMs', async () => {
     const { pool, databaseUrl } = await startTestServer()
     const timedPool = createPool(databaseUrl, createLogger(), SHORT_TIMEOUT_MS)
     onTestFinished(() => timedPool.end())
