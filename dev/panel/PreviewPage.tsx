@@ -34,7 +34,7 @@ const STYLES = {
     alignItems: 'center',
     background: '#D9E2DC',
     color: '#12261E',
-    font: '14px system-ui',
+    font: '14px Arial, sans-serif',
   },
   phone: {
     width: 390,
@@ -44,6 +44,14 @@ const STYLES = {
     boxShadow: '0 12px 40px #12261E33',
   },
   panel: { display: 'grid', gap: 14, width: 230 },
+  control: {
+    padding: 8,
+    border: '1px solid #B5C4BB',
+    borderRadius: 10,
+    background: '#FFFFFF',
+    color: 'inherit',
+    font: 'inherit',
+  },
   field: { display: 'grid', gap: 4 },
 }
 
@@ -85,13 +93,18 @@ export function PreviewPage() {
         <div>
           <b>Test login</b>
           <br />
-          demo@steadyfork.test, code 123456
+          demo@steadyfork.test
+          <br />
+          Code 123456
         </div>
-        <button onClick={loadSampleData}>Load sample data</button>
+        <button style={STYLES.control} onClick={loadSampleData}>
+          Load sample data
+        </button>
         {SWITCHES.map(({ name, label, values }) => (
           <label key={name} style={STYLES.field}>
             {label}
             <select
+              style={STYLES.control}
               defaultValue={readSwitch(name)}
               onChange={(event) => writeSwitch(name, event.target.value)}
             >
@@ -103,11 +116,14 @@ export function PreviewPage() {
         ))}
         <div style={STYLES.field}>
           <input
+            style={STYLES.control}
             aria-label="Barcode"
             value={barcode}
             onChange={(event) => setBarcode(event.target.value)}
           />
-          <button onClick={showBarcode}>Show barcode to the camera</button>
+          <button style={STYLES.control} onClick={showBarcode}>
+            Show barcode to the camera
+          </button>
         </div>
         {sharedItem && <SharedItemLink item={sharedItem} />}
       </aside>
