@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_GREEN,
   icon: './assets/icon.png',
   locales: { fr: './locales/fr.json' },
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
@@ -41,9 +42,12 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/logo-mark.png', imageWidth: 220, backgroundColor: BRAND_GREEN },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     './plugins/withBackupRules.js',
+    './plugins/withOptionalHardware.js',
+    // The `primary` colours of src/theme/colors.ts.
+    ['./plugins/withAccentColor.js', { light: '#1B7352', dark: '#7DD3AA' }],
     [
       'expo-camera',
       {
