@@ -9,6 +9,7 @@ import { readDeviceLocale } from './src/native/phone/deviceLocale'
 import { files } from './src/native/phone/files'
 import { HtmlPreview } from './src/native/phone/HtmlPreview'
 import { meterClient } from './src/native/phone/meter/meterClient'
+import { restartOnTimeZoneChange } from './src/native/phone/restartOnTimeZoneChange'
 import { system } from './src/native/phone/system'
 import { tokenStore } from './src/native/phone/tokenStore'
 
@@ -29,4 +30,5 @@ const adapters: Adapters = {
   HtmlPreview,
 }
 
+restartOnTimeZoneChange()
 registerRootComponent(() => createElement(App, { adapters }))

@@ -28,7 +28,7 @@ export function useClockValue<Value>(select: (now: Date) => Value): Value {
   return value
 }
 
-/** Keeps the date right past midnight and after a change of time zone. */
+/** Keeps the date right past midnight. */
 export function TodayProvider({ children }: PropsWithChildren) {
   return <TodayContext value={useClockValue(getPhoneDate)}>{children}</TodayContext>
 }
