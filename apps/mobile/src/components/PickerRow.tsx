@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker'
 import type { LucideIcon } from 'lucide-react-native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useTheme } from '../providers/ThemeProvider'
 import { TYPOGRAPHY } from '../theme'
 import { Button } from './Button'
@@ -32,14 +32,10 @@ export function PickerRow<Value extends string | number>({
   const valueLabel = options.find((option) => option.value === value)?.label ?? ''
   const closeSheet = () => setIsSheetOpen(false)
 
-  function openSheet() {
-    Keyboard.dismiss()
-    setIsSheetOpen(true)
-  }
-
   const picker = (
     <Picker
-      accessibilityLabel={label}
+      // TalkBack reads the label in place of the selected item.
+      accessibilityLabel={Platform.OS === 'android' ? `${label}, ${valueLabel}` : label}
       prompt={label}
       selectedValue={value}
       onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
@@ -60,7 +56,12 @@ export function PickerRow<Value extends string | number>({
   if (Platform.OS === 'ios') {
     return (
       <>
-        <SelectRow label={label} icon={icon} value={valueLabel} onPress={openSheet} />
+        <SelectRow
+          label={label}
+          icon={icon}
+          value={valueLabel}
+          onPress={() => setIsSheetOpen(true)}
+        />
         {isSheetOpen && (
           <Sheet
             title={label}

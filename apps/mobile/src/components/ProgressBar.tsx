@@ -16,6 +16,7 @@ export function ProgressBar({ fraction, color = 'primary' }: Props) {
       <View
         style={[
           styles.track,
+          styles.fill,
           { width: `${Math.min(1, fraction) * 100}%`, backgroundColor: colors[color] },
         ]}
       />
@@ -23,4 +24,8 @@ export function ProgressBar({ fraction, color = 'primary' }: Props) {
   )
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: RADIUS.pill } })
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: RADIUS.pill },
+  // Yoga, unlike CSS, counts a percentage width in the flow towards the parent's own width.
+  fill: { position: 'absolute' },
+})

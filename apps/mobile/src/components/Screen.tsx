@@ -72,6 +72,14 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      {isEdgeToEdge && (
+        <View
+          style={[
+            styles.statusBarBackdrop,
+            { height: insets.top, backgroundColor: colors.background },
+          ]}
+        />
+      )}
       {floatingButton}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -93,6 +101,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
+  // Keeps the clock legible over an image, and over text that scrolls under it.
+  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.9 },
   content: { flexGrow: 1, gap: SPACING.md },
   gutter: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SIZES.gutter, paddingTop: SPACING.md },

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type CalendarDate, type DateRange } from '@steadyfork/core'
+import { MINUTE_MS, roundToDecimals, type CalendarDate, type DateRange } from '@steadyfork/core'
 
 const DATE_STYLES = {
   /** Wed */
@@ -18,6 +18,8 @@ const DATE_STYLES = {
   /** 13 January 2027 */
   longWithYear: { day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
+
+const MAX_DECIMAL_COUNT = 2
 
 export type DateStyle = keyof typeof DATE_STYLES
 export type Formatters = ReturnType<typeof createFormatters>
@@ -41,12 +43,12 @@ export function createFormatters(localeTag: string, uses24HourClock: boolean) {
     (decimalCount?: number) =>
       new Intl.NumberFormat(localeTag, {
         minimumFractionDigits: decimalCount ?? 0,
-        maximumFractionDigits: decimalCount ?? 2,
+        maximumFractionDigits: decimalCount ?? MAX_DECIMAL_COUNT,
       }),
   )
   const inputFormat = new Intl.NumberFormat(localeTag, {
     useGrouping: false,
-    maximumFractionDigits: 2,
+    maximumFractionDigits: MAX_DECIMAL_COUNT,
   })
   const timeFormat = new Intl.DateTimeFormat(localeTag, {
     hour: 'numeric',
@@ -65,10 +67,16 @@ export function createFormatters(localeTag: string, uses24HourClock: boolean) {
     /** Formats the wall-clock time at `utcOffsetMinutes`, whatever the phone's zone is now. */
     formatTime: (epochMs: number, utcOffsetMinutes: number) =>
       timeFormat.format(epochMs + utcOffsetMinutes * MINUTE_MS),
-    /** Shows exactly `decimalCount` decimals, or by default up to two. */
+    /**
+     * Shows exactly `decimalCount` decimals, or by default up to two. It rounds first, because on
+     * iOS Hermes rounds a half to the even digit.
+     */
     formatNumber: (value: number, decimalCount?: number) =>
-      getNumberFormat(decimalCount).format(value),
+      getNumberFormat(decimalCount).format(
+        roundToDecimals(value, decimalCount ?? MAX_DECIMAL_COUNT),
+      ),
     /** Omits the thousands separator, which parseDecimal would read as a decimal mark. */
-    formatInputNumber: (value: number) => inputFormat.format(value),
+    formatInputNumber: (value: number) =>
+      inputFormat.format(roundToDecimals(value, MAX_DECIMAL_COUNT)),
   }
 }

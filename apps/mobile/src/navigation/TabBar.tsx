@@ -5,7 +5,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat'
 import Droplet from 'lucide-react-native/icons/droplet'
 import House from 'lucide-react-native/icons/house'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native'
 import { Icon } from '../components/Icon'
 import { Text } from '../components/Text'
 import { Touchable } from '../components/Touchable'
@@ -21,13 +21,17 @@ const TAB_ICONS = {
   Learn: BookOpen,
 }
 
+// iOS maps neither `tablist` nor `tab` to a trait, so VoiceOver needs the tab bar trait.
+const BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' }
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, SPACING.sm) },

@@ -1,28 +1,35 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
-import { useState } from 'react'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet } from 'react-native'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Sheet } from '../../components/Sheet'
 import { useLocale } from '../../providers/LocaleProvider'
 import { useTheme } from '../../providers/ThemeProvider'
 import type { DateTimeDialogProps } from '../adapters'
 
-function AndroidDialog({
-  title: _title,
-  onConfirm,
-  onCancel,
-  ...pickerProps
-}: DateTimeDialogProps) {
+/** Opens the dialog once. The library's component would reset the selection on every render. */
+function AndroidDialog({ title: _title, onConfirm, onCancel, ...options }: DateTimeDialogProps) {
   const { uses24HourClock } = useLocale()
-  return (
-    <DateTimePicker
-      {...pickerProps}
-      is24Hour={uses24HourClock}
-      onValueChange={(_event, value) => onConfirm(value)}
-      onDismiss={onCancel}
-    />
+  const { mode } = options
+  const handleConfirm = useEffectEvent(onConfirm)
+  const handleCancel = useEffectEvent(onCancel)
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...options,
+      is24Hour: uses24HourClock,
+      onValueChange: (_event, value) => handleConfirm(value),
+      onDismiss: () => handleCancel(),
+    }),
   )
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    openDialog()
+    return () => void DateTimePickerAndroid.dismiss(mode)
+  }, [mode])
+
+  return null
 }
 
 function IosSheet({ title, value, onConfirm, onCancel, ...pickerProps }: DateTimeDialogProps) {
@@ -30,6 +37,7 @@ function IosSheet({ title, value, onConfirm, onCancel, ...pickerProps }: DateTim
   const { localeTag } = useLocale()
   const { colors, isDark } = useTheme()
   const [draftValue, setDraftValue] = useState(value)
+  const isDate = pickerProps.mode === 'date'
 
   return (
     <Sheet
@@ -40,8 +48,9 @@ function IosSheet({ title, value, onConfirm, onCancel, ...pickerProps }: DateTim
       <DateTimePicker
         {...pickerProps}
         value={draftValue}
-        display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
-        locale={localeTag}
+        display={isDate ? 'inline' : 'spinner'}
+        // An explicit locale would override the phone's 24-hour setting.
+        locale={isDate ? localeTag : undefined}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         style={styles.iosPicker}
