@@ -13,6 +13,7 @@ export interface TextDocument {
 
 export interface PickedFile {
   sizeBytes: number
+  /** Can be called once. */
   readText(): Promise<string>
 }
 

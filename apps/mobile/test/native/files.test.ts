@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
 import { files } from '../../src/native/phone/files'
 
 const mockContentsByUri = new Map<string, Uint8Array | null>()
@@ -142,11 +143,28 @@ describe('pickFile', () => {
   it('returns the size and the text of the picked file', async () => {
     pickFileAsync.mockResolvedValue({
       canceled: false,
-      result: { size: 2, text: async () => '{}' },
+      result: { size: 2, text: async () => '{}', delete: jest.fn() },
     })
 
     const file = await files.pickFile()
 
     expect([file?.sizeBytes, await file?.readText()]).toEqual([2, '{}'])
+  })
+
+  async function countDeletionsAfterReading(platform: 'ios' | 'android') {
+    const platformStub = jest.replaceProperty(Platform, 'OS', platform)
+    const result = { size: 2, text: async () => '{}', delete: jest.fn() }
+    pickFileAsync.mockResolvedValue({ canceled: false, result })
+    await (await files.pickFile())?.readText()
+    platformStub.restore()
+    return result.delete.mock.calls.length
+  }
+
+  it('deletes the temporary copy after reading it on iOS', async () => {
+    expect(await countDeletionsAfterReading('ios')).toBe(1)
+  })
+
+  it('keeps the original file on Android', async () => {
+    expect(await countDeletionsAfterReading('android')).toBe(0)
   })
 })

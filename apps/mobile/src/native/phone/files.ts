@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
 import type { Files } from '../files'
 
 const UNIFORM_TYPE_IDS = {
@@ -26,6 +27,24 @@ async function prepareExportFile(fileName: string): Promise<File> {
 
 function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDS): Promise<void> {
   return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDS[mimeType] })
+}
+
+/** A failure is only logged: the restore can go on, and the system empties that directory. */
+function deleteTemporaryCopy(file: File): void {
+  try {
+    file.delete()
+  } catch (error) {
+    console.warn('The copy of the picked file was not deleted', error)
+  }
+}
+
+async function readPickedFile(file: File): Promise<string> {
+  try {
+    return await file.text()
+  } finally {
+    // The iOS picker returns a temporary copy. Android's returns the user's own file.
+    if (Platform.OS === 'ios') deleteTemporaryCopy(file)
+  }
 }
 
 export const files: Files = {
@@ -57,6 +76,6 @@ export const files: Files = {
     // Providers report JSON under several MIME types, so a filter would hide valid files.
     // The native modules take only an array, although the type also allows a string.
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] })
-    return file && { sizeBytes: file.size, readText: () => file.text() }
+    return file && { sizeBytes: file.size, readText: () => readPickedFile(file) }
   },
 }

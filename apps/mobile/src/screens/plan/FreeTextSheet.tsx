@@ -1,5 +1,7 @@
 import { MAX_FREE_TEXT_LENGTH } from '@steadyfork/core'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 import { Button } from '../../components/Button'
 import { ErrorNotice } from '../../components/Notice'
 import { Sheet } from '../../components/Sheet'
@@ -15,16 +17,18 @@ interface Props {
 
 export function FreeTextSheet({ text, error, onChange, onSave, onClose }: Props) {
   const { t } = useTranslation()
+  const inputRef = useRef<TextInput>(null)
   const isBlank = text.trim() === ''
 
   return (
     <Sheet
       title={t('plan.writeOwn')}
+      initialFocusRef={inputRef}
       onClose={onClose}
       footer={<Button label={t('common.save')} isDisabled={isBlank} onPress={onSave} />}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('plan.freeTextLabel')}
         placeholder={t('plan.freeTextPlaceholder')}
         value={text}
