@@ -20,6 +20,11 @@ export const test = baseTest.extend<{ app: App }>({
       },
       { apiUrl: API_URL, fixedTime: NOW },
     )
+    // Playwright would retry a covered click at other scroll positions, which alters the captures.
+    const doubleTapGuard = page.getByTestId('double-tap-guard').first()
+    await page.addLocatorHandler(doubleTapGuard, () =>
+      doubleTapGuard.waitFor({ state: 'detached' }),
+    )
     await page.goto('/')
     await provideFixture(new App(page))
 

@@ -1,6 +1,7 @@
 import { useLayoutEffect, type PropsWithChildren } from 'react'
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native'
 import { useTheme } from '../providers/ThemeProvider'
+import { DoubleTapGuard } from './DoubleTapGuard'
 
 interface Props extends PropsWithChildren {
   label: string
@@ -34,6 +35,7 @@ export function Overlay({ label, onShow, onDismiss, children }: Props) {
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       {children}
+      <DoubleTapGuard />
     </Modal>
   )
 }

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import type { PropsWithChildren } from 'react'
+import { DoubleTapGuard } from '../components/DoubleTapGuard'
 import { useTheme } from '../providers/ThemeProvider'
 import { Stack } from './stack'
 
@@ -14,7 +15,17 @@ export function StackContainer({ children }: PropsWithChildren) {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children: screens }) => (
+          <>
+            {screens}
+            <DoubleTapGuard key={state.routes[state.index]?.key} />
+          </>
+        )}
+      >
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   )
 }
