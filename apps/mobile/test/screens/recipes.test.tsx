@@ -5,6 +5,7 @@ import { buildPage } from '../fakes/server'
 import { fillField, openTab, pressButton, pressControl, waitUntilGone } from '../support/actions'
 import { buildIngredient, buildRecipe, NOW } from '../support/builders'
 import { renderApp } from '../support/renderApp'
+import { spyOnTextRenders } from '../support/spyOnTextRenders'
 
 const SOUP = buildRecipe({ title: 'Lentil soup', carbsG: 40 })
 const GRATIN = buildRecipe({ title: 'Leek gratin', carbsG: 12, tags: ['lactose'] })
@@ -37,6 +38,23 @@ describe('the recipe list', () => {
 
     await waitUntilGone('Lentil soup')
     expect(await screen.findByText('Leek gratin')).toBeOnTheScreen()
+  })
+
+  it('renders no remaining card or chip again while the user types', async () => {
+    const takeRenderedTexts = spyOnTextRenders()
+    await openRecipes({ recipes: [SOUP, GRATIN] })
+    await screen.findByText('Leek gratin')
+    takeRenderedTexts()
+
+    await fillField('Dish or ingredient', 'gratin')
+
+    await screen.findByText('1 shown · 0 hidden')
+    expect(takeRenderedTexts()).toEqual([
+      'Hide recipes conflicting with my profile',
+      // The list follows the field one render later.
+      '2 shown · 0 hidden',
+      '1 shown · 0 hidden',
+    ])
   })
 
   it('filters by carbohydrate', async () => {

@@ -1,19 +1,16 @@
 import {
   DEFAULT_RECIPE_FILTER,
-  MEAL_TYPES,
   type MealType,
   type Recipe,
   type RecipeFilter,
 } from '@steadyfork/core'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
 import Search from 'lucide-react-native/icons/search'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { CatalogueUnavailable } from '../../components/CatalogueUnavailable'
-import { ChipGroup } from '../../components/Chip'
-import { ChipScroller } from '../../components/ChipScroller'
 import { Skeleton } from '../../components/Skeleton'
 import { StateView } from '../../components/StateView'
 import { SwitchRow } from '../../components/SwitchRow'
@@ -21,6 +18,7 @@ import { useCatalogue } from '../../hooks/catalogue/useCatalogue'
 import { useRecipeSearch } from '../../hooks/recipes/useRecipeSearch'
 import { SIZES } from '../../theme'
 import { DownloadProgress } from './DownloadProgress'
+import { MealTypeChips } from './MealTypeChips'
 import { RecipeGrid } from './RecipeGrid'
 import { RecipeSearchBar } from './RecipeSearchBar'
 
@@ -40,7 +38,10 @@ export function RecipeBrowser({ initialMealType, pinnedRecipes, onSelect }: Prop
     mealType: initialMealType ?? null,
   })
   const { recipes, hiddenCount } = useRecipeSearch(catalogue.items, filter, pinnedRecipes)
-  const changeFilter = (changes: Partial<RecipeFilter>) => setFilter({ ...filter, ...changes })
+  const changeFilter = useCallback(
+    (changes: Partial<RecipeFilter>) => setFilter((current) => ({ ...current, ...changes })),
+    [],
+  )
 
   if (catalogue.error) {
     return (
@@ -55,20 +56,9 @@ export function RecipeBrowser({ initialMealType, pinnedRecipes, onSelect }: Prop
     )
   }
 
-  const mealTypeOptions = MEAL_TYPES.map((value) => ({
-    value,
-    label: t(`recipes.mealTypes.${value}`),
-  }))
   const header = (
     <>
-      <ChipScroller>
-        <ChipGroup<MealType | null>
-          label={t('recipes.mealType')}
-          options={[{ value: null, label: t('recipes.all') }, ...mealTypeOptions]}
-          value={filter.mealType}
-          onChange={(mealType) => changeFilter({ mealType })}
-        />
-      </ChipScroller>
+      <MealTypeChips value={filter.mealType} onChange={changeFilter} />
       <SwitchRow
         isCompact
         label={t('recipes.hideConflicts')}

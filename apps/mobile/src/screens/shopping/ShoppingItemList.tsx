@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { groupByAisle, type ShoppingItem } from '@steadyfork/core'
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
@@ -9,7 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar'
 import { SectionHeader } from '../../components/SectionHeader'
 import { Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
-import { useDeleteShoppingItems, useSaveShoppingItem } from '../../hooks/shopping/useShoppingList'
+import { useDeleteShoppingItems } from '../../hooks/shopping/useShoppingList'
 import { SIZES, SPACING } from '../../theme'
 import { AISLE_ICONS } from './aisleIcons'
 import { ShoppingItemRow } from './ShoppingItemRow'
@@ -22,7 +22,7 @@ function BasketProgress({ items }: { items: ShoppingItem[] }) {
   return (
     <Card style={styles.progress}>
       <Row isWrapping justify="space-between" style={styles.progressTexts}>
-        <Text variant="bodyStrong">
+        <Text variant="bodyStrong" style={styles.count}>
           {t('shopping.progress', { checked: checkedItems.length, total: items.length })}
         </Text>
         <Button
@@ -38,14 +38,39 @@ function BasketProgress({ items }: { items: ShoppingItem[] }) {
   )
 }
 
+interface CellProps {
+  item: ShoppingItem
+  isFirst: boolean
+  isLast: boolean
+  onEdit: (item: ShoppingItem) => void
+}
+
+/** A row, below its aisle's heading when it is the first of that aisle. */
+const ItemCell = memo(function ItemCell({ item, isFirst, isLast, onEdit }: CellProps) {
+  const { t } = useTranslation()
+  return (
+    <>
+      {isFirst && (
+        <View style={styles.aisle}>
+          <SectionHeader
+            icon={AISLE_ICONS[item.aisle]}
+            title={t(`shopping.aisles.${item.aisle}`)}
+          />
+        </View>
+      )}
+      <ListCardSegment isFirst={isFirst} isLast={isLast}>
+        <ShoppingItemRow item={item} onEdit={onEdit} />
+      </ListCardSegment>
+    </>
+  )
+})
+
 interface Props {
   items: ShoppingItem[]
   onEdit: (item: ShoppingItem) => void
 }
 
 export function ShoppingItemList({ items, onEdit }: Props) {
-  const { t } = useTranslation()
-  const { mutate: saveItem } = useSaveShoppingItem()
   const rows = useMemo(
     () =>
       groupByAisle(items).flatMap((group) =>
@@ -67,21 +92,7 @@ export function ShoppingItemList({ items, onEdit }: Props) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      renderItem={({ item: { item, isFirst, isLast } }) => (
-        <>
-          {isFirst && (
-            <View style={styles.aisle}>
-              <SectionHeader
-                icon={AISLE_ICONS[item.aisle]}
-                title={t(`shopping.aisles.${item.aisle}`)}
-              />
-            </View>
-          )}
-          <ListCardSegment isFirst={isFirst} isLast={isLast}>
-            <ShoppingItemRow item={item} onChange={saveItem} onEdit={onEdit} />
-          </ListCardSegment>
-        </>
-      )}
+      renderItem={({ item: row }) => <ItemCell {...row} onEdit={onEdit} />}
     />
   )
 }
@@ -90,5 +101,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.xl },
   progress: { gap: 0, paddingTop: SPACING.xs },
   progressTexts: { rowGap: 0 },
+  count: { paddingVertical: SPACING.sm },
   aisle: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 })

@@ -1,6 +1,5 @@
 import type { ShoppingItem } from '@steadyfork/core'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { CheckMark } from '../../components/CheckMark'
@@ -9,19 +8,20 @@ import { Column, Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
+import { useSaveShoppingItem } from '../../hooks/shopping/useShoppingList'
 import { capitalize, describeQuantity } from '../../i18n/recipeText'
 import { useLocale } from '../../providers/LocaleProvider'
 import { SIZES, SPACING } from '../../theme'
 
 interface Props {
   item: ShoppingItem
-  onChange: (item: ShoppingItem) => void
   onEdit: (item: ShoppingItem) => void
 }
 
-export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onChange, onEdit }: Props) {
+export function ShoppingItemRow({ item, onEdit }: Props) {
   const { t } = useTranslation()
   const isCramped = useIsCrampedLayout()
+  const saveItem = useSaveShoppingItem()
   const name = capitalize(item.name)
   const quantityText = describeQuantity(t, useLocale(), item)
   const color = item.checked ? 'textSecondary' : 'text'
@@ -37,7 +37,7 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onChange, o
         role="checkbox"
         aria-checked={item.checked}
         aria-label={`${name} ${quantityText}`.trim()}
-        onPress={() => onChange({ ...item, checked: !item.checked })}
+        onPress={() => saveItem.mutate({ ...item, checked: !item.checked })}
         style={styles.toggle}
       >
         <CheckMark isChecked={item.checked} />
@@ -63,7 +63,7 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onChange, o
       />
     </Row>
   )
-})
+}
 
 const styles = StyleSheet.create({
   toggle: {
