@@ -40,3 +40,11 @@ test('the test login signs in on the dev server', async ({ app }) => {
 
   await expect(app.getByRole('heading', 'Let’s start with you')).toBeVisible()
 })
+
+test('Welcome scrolls to the unchecked notice on a small screen', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 480 })
+
+  await app.pressButton('Sign in or sign up')
+
+  await expect(app.getByRole('checkbox', /not a medical device/)).toBeInViewport({ ratio: 1 })
+})

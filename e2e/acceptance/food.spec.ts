@@ -1,4 +1,5 @@
 import type { App } from '../support/App'
+import { API_URL } from '../support/ports'
 import { expect, test } from '../support/test'
 
 const LACTOSE_RECIPE = 'Broccoli and Cheddar soup'
@@ -120,6 +121,40 @@ test('leftovers add nothing to the shopping list', async ({ app }) => {
   await buildList(app)
 
   await expect(app.getByRole('checkbox', /flour/i)).toHaveAccessibleName('Flour 200 g')
+})
+
+test('the catalogue syncs again when the app returns to the foreground', async ({ app }) => {
+  await app.page.route(`${API_URL}/recipes*`, (route) => route.abort())
+  await app.signIn()
+  await app.completeOnboarding()
+  await app.openTab('Recipes')
+  await expect(app.getByText('Recipes need a first connection.')).toBeVisible()
+  await app.page.unroute(`${API_URL}/recipes*`)
+
+  await app.suspendAndResume()
+
+  await expect(app.getByText('30 shown · 0 hidden')).toBeVisible()
+})
+
+test('a double tap on Back leaves one screen', async ({ app }) => {
+  await app.startAsNewUser()
+  await app.openTab('Recipes')
+  await selectFlatbreads(app)
+  await app.pressButton('Cook')
+
+  await app.getByRole('button', 'Back').dblclick({ delay: 50 })
+
+  await expect(app.getByRole('button', 'Cook')).toBeVisible()
+})
+
+test('a double tap on an empty slot selects no recipe', async ({ app }) => {
+  await app.startAsNewUser()
+  await app.openTab('Plan')
+
+  await app.getByRole('button', 'Add Dinner, Wed 13 Jan').dblclick({ delay: 50 })
+  await app.pressButton('Back')
+
+  await expect(app.getByRole('button', 'Add Dinner, Wed 13 Jan')).toBeVisible()
 })
 
 test('Home moves to the next day when the app stays open past midnight', async ({ app }) => {

@@ -1,6 +1,17 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import { captureScreen } from '../support/captureScreen'
 import { API_URL } from '../support/ports'
 import { expect, test } from '../support/test'
+
+const EMPTY_PAGE = {
+  items: [],
+  withdrawnIds: [],
+  nextCursor: '0',
+  hasMore: true,
+  remainingCount: 1060,
+  importId: null,
+  isReset: false,
+}
 
 test('recipes', async ({ app }) => {
   await app.startAsNewUser({ intolerances: ['Lactose'] })
@@ -11,11 +22,17 @@ test('recipes', async ({ app }) => {
     .click()
   await captureScreen(app, 'recipes')
 
+  await app.pressButton('Favourites')
+  await expect(app.getByRole('heading', 'Favourites')).toBeVisible()
+  await captureScreen(app, 'favourites')
+  await app.pressButton('Back')
+
   await app.pressButton('Filters')
   await captureScreen(app, 'recipes-filters')
   await app.pressButton('Close')
 
   await app.getByRole('searchbox', 'Dish or ingredient').fill('zzz')
+  await expect(app.getByText('No recipes found')).toBeVisible()
   await captureScreen(app, 'recipes-no-match')
 
   await app.getByRole('searchbox', 'Dish or ingredient').fill('salmon')
@@ -23,6 +40,7 @@ test('recipes', async ({ app }) => {
     .getByRole('button', /salmon.* carbs$/i)
     .first()
     .click()
+  await expect(app.getByRole('button', 'Cook')).toBeVisible()
   await captureScreen(app, 'recipe-detail')
   await app.getByText(/check labels for allergens/).scrollIntoViewIfNeeded()
   await captureScreen(app, 'recipe-method')
@@ -42,9 +60,15 @@ test('recipes before the first sync', async ({ app }) => {
   await expect(app.getByText('Recipes need a first connection.')).toBeVisible()
   await captureScreen(app, 'recipes-offline')
 
-  await app.page.route(`${API_URL}/recipes*`, () => undefined)
+  // A request without any response would reach its timeout before the last variant.
+  await app.page.route(`${API_URL}/recipes*`, async (route) => {
+    await delay(2000)
+    await route.fulfill({ json: EMPTY_PAGE })
+  })
   await app.pressButton('Try again')
+  await expect(app.getByText(/^Downloading recipes/)).toBeVisible()
   await captureScreen(app, 'recipes-loading')
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' })
 
   await app.pressButton('Favourites')
   await captureScreen(app, 'favourites-empty')
@@ -53,12 +77,14 @@ test('recipes before the first sync', async ({ app }) => {
 test('plan', async ({ app }) => {
   await app.startAsNewUser()
   await app.openTab('Plan')
+  await expect(app.getByRole('button', 'Add Lunch, Tue 12 Jan')).toBeVisible()
   await captureScreen(app, 'plan-empty')
 
   await app.pressButton('Add Lunch, Tue 12 Jan')
   await captureScreen(app, 'meal-picker')
   await app.pressButton('Write your own meal')
   await app.fillField('What are you having?', 'Lunch at the café')
+  await captureScreen(app, 'plan-free-text')
   await app.pressButton('Save')
   await expect(app.getByRole('button', /Lunch at the café/)).toBeVisible()
   await app.loadSampleData()
@@ -69,6 +95,7 @@ test('plan', async ({ app }) => {
   await app.pressButton(/^Dinner, Wed 13 Jan/)
   await captureScreen(app, 'plan-meal-menu')
   await app.pressButton('Swap for a suggestion')
+  await expect(app.getByRole('button', 'More ideas')).toBeVisible()
   await captureScreen(app, 'plan-swap')
   await app.pressButton('Close')
   await app.pressButton(/^Dinner, Wed 13 Jan/)
@@ -76,14 +103,26 @@ test('plan', async ({ app }) => {
   await captureScreen(app, 'plan-move')
 })
 
+test('plan on the last day of the week', async ({ app }) => {
+  await app.setSwitch('fixedTime', '2027-01-17T07:30:00.000Z')
+  await app.returnToForeground()
+  await app.startAsNewUser()
+  await app.openTab('Plan')
+  await app.pressButton('Fill my week')
+  await expect(app.getByText('3 meals added.')).toBeVisible()
+  await captureScreen(app, 'plan-last-day')
+})
+
 test('shopping', async ({ app }) => {
   await app.startAsNewUser()
   await app.loadSampleData()
   await app.openTab('Plan')
   await app.pressButton('Shopping list')
+  await expect(app.getByText('Your list is empty')).toBeVisible()
   await captureScreen(app, 'shopping-empty')
 
   await app.pressButton('Build shopping list')
+  await expect(app.getByText(/meals to shop for$/)).toBeVisible()
   await captureScreen(app, 'shopping-build')
   await app.pressButton('Build list')
   await app.getByRole('checkbox', /./).nth(1).click()

@@ -1,9 +1,13 @@
+import { App } from '../support/App'
 import { captureScreen } from '../support/captureScreen'
 import { expect, test } from '../support/test'
 
 test('sign-in and onboarding', async ({ app }) => {
   await expect(app.getByRole('button', 'Sign in or sign up')).toBeVisible()
   await captureScreen(app, 'welcome')
+
+  await app.pressButton('Sign in or sign up')
+  await captureScreen(app, 'welcome-notice-required')
 
   const code = await app.requestCode()
   await app.fillField('Six-digit code', code === '000000' ? '111111' : '000000')
@@ -13,13 +17,18 @@ test('sign-in and onboarding', async ({ app }) => {
   await app.pressButton('Back')
   await app.goOffline()
   await app.pressButton('Send my code')
+  await expect(app.getByText(/^Needs connection/)).toBeVisible()
   await captureScreen(app, 'sign-in-offline')
 
   await app.goOnline()
   await app.page.reload()
   await app.signIn()
-  await app.fillField('First name (optional)', 'Margaret')
+  await expect(app.getByRole('heading', 'Let’s start with you')).toBeVisible()
   await captureScreen(app, 'onboarding-1')
+
+  await app.fillField('Upper target', '40')
+  await captureScreen(app, 'onboarding-invalid-target')
+  await app.fillField('Upper target', '10')
 
   await app.pressButton('Continue')
   await app.getByRole('checkbox', 'Lactose').click()
@@ -38,4 +47,25 @@ test('sign-in and onboarding', async ({ app }) => {
   await app.loadSampleData()
   await expect(app.getByText(/carbs planned/)).toBeVisible()
   await captureScreen(app, 'home')
+})
+
+test('storage failure', async ({ app }) => {
+  // Opening the device's data clears the token, which the stand-in keeps in localStorage.
+  await app.page.addInitScript(() => {
+    Storage.prototype.removeItem = () => {
+      throw new Error('The storage is unavailable')
+    }
+  })
+  await app.page.reload()
+  await expect(app.getByText('We couldn’t open your data')).toBeVisible()
+  await captureScreen(app, 'storage-failure')
+})
+
+// The `app` fixture would fail this test, because React logs the rendering error.
+test('crash', async ({ page }) => {
+  const app = new App(page)
+  await page.addInitScript(() => localStorage.setItem('fixedTime', 'invalid'))
+  await page.goto('/')
+  await expect(app.getByText('Something went wrong')).toBeVisible()
+  await captureScreen(app, 'crash')
 })

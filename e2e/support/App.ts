@@ -68,9 +68,19 @@ export class App {
     })
   }
 
-  /** Makes the app re-read the clock, the locale and the permissions, and sync. */
+  /** Makes the app re-read the clock, the locale and the permissions. It starts no sync. */
   async returnToForeground(): Promise<void> {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  }
+
+  /** Passes through the background state, which also makes the app sync. */
+  async suspendAndResume(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+        document.dispatchEvent(new Event('visibilitychange'))
+      }
+    })
   }
 
   /** Cuts the API only, so that the page can still be reloaded, as an installed app can. */

@@ -42,6 +42,8 @@ function scaleFonts(fontScale: number) {
       size > 33 && 1.3,
       (size >= 28 || isHeaderTitle) && 1.4,
       size >= 20 && 1.5,
+      element.role === 'searchbox' && 1.5,
+      element.closest('[data-testid="floating-button"]') && 1.4,
       size === 12 && 1.6,
       element.closest('[role="tab"]') && 1.2,
     ]

@@ -30,6 +30,7 @@ export interface ButtonProps {
   isLoading?: boolean
   /** Replaces `label` for screen readers, where the label relies on what surrounds it. */
   accessibilityLabel?: string
+  maxFontScale?: number
   style?: StyleProp<ViewStyle>
 }
 
@@ -42,6 +43,7 @@ export function Button({
   isDisabled,
   isLoading,
   accessibilityLabel = label,
+  maxFontScale = 2,
   style,
 }: ButtonProps) {
   const { colors } = useTheme()
@@ -67,7 +69,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
-      <Text variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={foreground} align="center">
+      <Text
+        variant={isCompact ? 'labelStrong' : 'bodyStrong'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </Touchable>

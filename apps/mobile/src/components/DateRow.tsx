@@ -2,6 +2,7 @@ import type { CalendarDate, DateRange } from '@steadyfork/core'
 import Calendar from 'lucide-react-native/icons/calendar'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { getPhoneDate, getPhoneNoon } from '../i18n/phoneTime'
 import { useAdapters } from '../providers/contexts'
 import { ListCard } from './Card'
@@ -20,13 +21,18 @@ export function DateRow({ label, value, maxDate, onChange }: Props) {
   const formatRelativeDate = useRelativeDate()
   const [isOpen, setIsOpen] = useState(false)
 
+  function openDialog() {
+    Keyboard.dismiss()
+    setIsOpen(true)
+  }
+
   return (
     <>
       <SelectRow
         label={label}
         icon={Calendar}
         value={formatRelativeDate(value)}
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
       />
       {isOpen && (
         <DateTimeDialog

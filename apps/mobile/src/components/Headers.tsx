@@ -7,13 +7,19 @@ import { SIZES, SPACING } from '../theme'
 import { IconButton } from './IconButton'
 import { Column, Row } from './Stack'
 import { Text } from './Text'
+import { useIsCrampedLayout } from './useIsCrampedLayout'
+import { useIsNarrowScreen } from './useIsNarrowScreen'
 
 export function BackButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  return (
-    <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-  )
+
+  function leaveScreen() {
+    // A second press that was queued before the screen unmounted would also pop the one beneath.
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  return <IconButton icon={ChevronLeft} label={t('common.back')} onPress={leaveScreen} />
 }
 
 /** The frame of a header with content of its own. */
@@ -54,15 +60,21 @@ export function TabHeader({
   eyebrow,
   children,
 }: PropsWithChildren<{ title: string; eyebrow?: string }>) {
+  const isNarrow = useIsNarrowScreen()
+  const isCramped = useIsCrampedLayout()
   return (
-    <Row isWrapping={!eyebrow} justify="space-between" style={styles.header}>
+    <Row isWrapping={!eyebrow} gap="xs" justify="space-between" style={styles.header}>
       <Column style={styles.titles}>
         {eyebrow ? (
           <Text variant="label" color="textSecondary">
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={isNarrow || isCramped ? 'subtitle' : 'title'}
+          numberOfLines={2}
+        >
           {title}
         </Text>
       </Column>
@@ -75,7 +87,7 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 68,
+    minHeight: SIZES.header,
     paddingHorizontal: SIZES.gutter,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,

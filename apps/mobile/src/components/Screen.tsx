@@ -22,6 +22,7 @@ interface Props extends PropsWithChildren {
   /** A change scrolls the content to `scrollResetOffset`, by default its top. */
   scrollResetKey?: string | number
   scrollResetOffset?: number
+  onScroll?: (offset: number) => void
 }
 
 export function Screen({
@@ -32,6 +33,7 @@ export function Screen({
   isEdgeToEdge,
   scrollResetKey,
   scrollResetOffset = 0,
+  onScroll,
   children,
 }: Props) {
   const { colors } = useTheme()
@@ -60,6 +62,8 @@ export function Screen({
           ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+          scrollEventThrottle={16}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,

@@ -23,6 +23,7 @@ export function SearchField({ label, value, onChange }: Props) {
       value={value}
       onChangeText={onChange}
       maxLength={100}
+      maxFontSizeMultiplier={1.5}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

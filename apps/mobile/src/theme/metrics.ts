@@ -5,6 +5,7 @@ export const SIZES = {
   gutter: 16,
   touchTarget: 48,
   control: 52,
+  header: 68,
   /** How far the tab bar's rounded corners overlap the screen above it. */
   tabBarOverlap: 20,
   /** The bottom padding that lets a list scroll clear of a floating button. */

@@ -19,6 +19,7 @@ import {
   CURRENT_WEEK,
 } from '../support/builders'
 import { renderApp } from '../support/renderApp'
+import { spyOnTextRenders } from '../support/spyOnTextRenders'
 
 const SOUP = buildRecipe({
   title: 'Lentil soup',
@@ -130,6 +131,19 @@ describe('the plan', () => {
     )
   })
 
+  it('leads on to next week once the last day is filled', async () => {
+    await openPlan({
+      adapters: { getCurrentTime: () => new Date('2027-01-17T09:00:00Z') },
+      profile: { mealsPerDay: 2 },
+      recipes: [SOUP, buildRecipe({ title: 'Salad', mealType: 'lunch' })],
+    })
+
+    await pressButton('Fill my week')
+    await pressButton('Fill next week')
+
+    expect(await findButton(/^Dinner, Mon,? 18 Jan, Lentil soup/)).toBeOnTheScreen()
+  })
+
   it('copies last week', async () => {
     await openPlan(PLANNED_SOUP)
 
@@ -168,6 +182,24 @@ describe('the shopping list', () => {
 
     await waitUntilGone('Milk')
     expect(screen.getByText('Tea')).toBeOnTheScreen()
+  })
+
+  it('renders no other row or aisle again when an item is checked', async () => {
+    const takeRenderedTexts = spyOnTextRenders()
+    await openList({
+      shoppingItems: [
+        buildShoppingItem({ name: 'Milk', aisle: 'dairy' }),
+        buildShoppingItem({ name: 'Tea', aisle: 'grocery' }),
+      ],
+    })
+    await screen.findByText('Tea')
+    takeRenderedTexts()
+
+    await pressControl('checkbox', 'Milk')
+
+    await screen.findByRole('checkbox', { name: 'Milk', checked: true })
+    const itemTexts = ['Milk', 'Tea', 'Grocery']
+    expect(takeRenderedTexts().filter((text) => itemTexts.includes(String(text)))).toEqual(['Milk'])
   })
 
   it('shares what is still to buy as text', async () => {

@@ -79,17 +79,26 @@ function createRanker({ catalogue, profile, favouriteIds, random }: PlanningInpu
   }
 }
 
+/** Lists the profile's slots of `week` that hold no meal, from `today` on. */
+export function listEmptyPositions(
+  { entries }: Plan,
+  { mealsPerDay }: Pick<Profile, 'mealsPerDay'>,
+  week: DateRange,
+  today: CalendarDate,
+): PlanPosition[] {
+  return listDates(week)
+    .filter((date) => date >= today)
+    .flatMap((date) => listSlots(mealsPerDay).map((slot) => ({ date, slot })))
+    .filter((position) => !findEntryAt(entries, position))
+}
+
 /** Chooses a recipe for each empty slot of `week` from `today` on. */
 export function fillWeek(
   input: PlanningInput,
   week: DateRange,
   today: CalendarDate,
 ): { meals: SuggestedMeal[]; unfilledCount: number } {
-  const emptyPositions = listDates(week)
-    .filter((date) => date >= today)
-    .flatMap((date) => listSlots(input.profile.mealsPerDay).map((slot) => ({ date, slot })))
-    .filter((position) => !findEntryAt(input.plan.entries, position))
-
+  const emptyPositions = listEmptyPositions(input.plan, input.profile, week, today)
   const rankRecipes = createRanker(input)
   const existingMeals = listRecipeMeals(input.plan)
   const meals: SuggestedMeal[] = []

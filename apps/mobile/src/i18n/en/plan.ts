@@ -13,6 +13,7 @@ export const plan = {
   thisWeek: 'This week',
   scan: 'Scan a product',
   fillWeek: 'Fill my week',
+  fillNextWeek: 'Fill next week',
   copyLastWeek: 'Copy last week',
   mealsAdded_one: '{{count}} meal added.',
   mealsAdded_other: '{{count}} meals added.',

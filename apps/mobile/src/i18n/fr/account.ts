@@ -15,7 +15,7 @@ export const account = {
     'Nous ne gardons que votre adresse pour vous connecter. Votre carnet reste sur votre téléphone.',
   sendCode: 'Recevoir mon code',
   haveCode: 'J’ai déjà un code',
-  codeTitle: 'Consultez vos e-mails',
+  codeTitle: 'Consultez votre messagerie',
   codeMessage: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
   codeLabel: 'Code à six chiffres',
   codeHint: 'Rien reçu ? Regardez dans vos courriers indésirables.',

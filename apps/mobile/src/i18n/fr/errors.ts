@@ -14,7 +14,7 @@ export const errors = {
   readMessage: 'Rien n’a été perdu. Veuillez réessayer.',
   storageTitle: 'Impossible d’ouvrir vos données',
   storageMessage:
-    'Rien n’a été modifié ni supprimé. Vérifiez l’espace libre du téléphone et que Steadyfork est à jour, puis réessayez.',
+    'Rien n’a été modifié ni supprimé. Vérifiez qu’il reste de l’espace sur le téléphone et que Steadyfork est à jour, puis réessayez.',
   crashTitle: 'Un problème est survenu',
   crashMessage: 'Tout ce que vous avez enregistré est toujours sur votre téléphone.',
   outOfRange: 'Saisissez une valeur entre {{min}} et {{max}}',

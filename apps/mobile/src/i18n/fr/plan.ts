@@ -13,6 +13,7 @@ export const plan = {
   thisWeek: 'Cette semaine',
   scan: 'Scanner un produit',
   fillWeek: 'Remplir ma semaine',
+  fillNextWeek: 'Remplir la suivante',
   copyLastWeek: 'Copier la semaine passée',
   mealsAdded_one: '{{count}} repas ajouté.',
   mealsAdded_other: '{{count}} repas ajoutés.',

@@ -20,24 +20,29 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { hasSessionExpired } = useDeviceSettings().settings
   const acceptNotice = useAcceptNotice()
   const [isAccepted, setIsAccepted] = useState(false)
-  const [hasTriedToContinue, setHasTriedToContinue] = useState(false)
+  const [refusalCount, setRefusalCount] = useState(0)
+  const [noticeOffset, setNoticeOffset] = useState(0)
 
   function startSignIn() {
-    setHasTriedToContinue(true)
     if (isAccepted)
       acceptNotice.mutate(undefined, { onSuccess: () => navigation.navigate('Email') })
+    else setRefusalCount(refusalCount + 1)
   }
 
   const footer = (
     <>
-      {hasTriedToContinue && !isAccepted && <FieldError message={t('account.noticeRequired')} />}
+      {refusalCount > 0 && !isAccepted && <FieldError message={t('account.noticeRequired')} />}
       <ErrorNotice error={acceptNotice.error} />
       <Button label={t('account.signIn')} onPress={startSignIn} />
     </>
   )
 
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={footer}
+      scrollResetKey={refusalCount}
+      scrollResetOffset={refusalCount > 0 ? noticeOffset : 0}
+    >
       <WelcomeCollage />
       {hasSessionExpired && <Notice tone="warning" message={t('account.sessionExpired')} />}
       <Logo />
@@ -48,6 +53,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <Touchable
         role="checkbox"
         aria-checked={isAccepted}
+        onLayout={(event) => setNoticeOffset(event.nativeEvent.layout.y)}
         onPress={() => setIsAccepted(!isAccepted)}
       >
         <Card style={styles.notice}>

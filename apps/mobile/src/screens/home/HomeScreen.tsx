@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { TabHeader } from '../../components/Headers'
 import { IconButton } from '../../components/IconButton'
 import { Screen } from '../../components/Screen'
+import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
 import { capitalize } from '../../i18n/recipeText'
 import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { useProfile } from '../../providers/contexts'
@@ -25,11 +26,12 @@ export function HomeScreen() {
   const { formatDate } = useLocale()
   const { firstName } = useProfile()
   const today = useToday()
+  const dateStyle = useIsCrampedLayout() ? 'shortWithWeekday' : 'longWithWeekday'
   const greeting = t(`home.greetings.${useClockValue(getPartOfDay)}`)
 
   const header = (
     <TabHeader
-      eyebrow={capitalize(formatDate(today, 'longWithWeekday'))}
+      eyebrow={capitalize(formatDate(today, dateStyle))}
       title={firstName ? t('home.namedGreeting', { greeting, name: firstName }) : greeting}
     >
       <IconButton

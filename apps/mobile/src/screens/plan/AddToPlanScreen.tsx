@@ -45,22 +45,15 @@ function AddToPlanForm({ recipe, initialServings, onAdded }: FormProps) {
   const { occupant, isFetching } = useOccupant(position)
   const positionText = describePosition(t, locale, position)
   const occupiedText =
-    occupant &&
-    saveEntry.isIdle &&
-    t('plan.replaceMessage', { title: occupant.title, position: positionText })
+    occupant && t('plan.replaceMessage', { title: occupant.title, position: positionText })
+  // After the save, the occupant is the new entry itself.
+  const isSaving = saveEntry.isPending || saveEntry.isSuccess
+
+  const confirmReplacement = (message: string) =>
+    askConfirmation({ title: t('plan.replaceTitle'), message, confirmLabel: t('plan.replace') })
 
   async function addToPlan() {
-    if (occupant) {
-      const message = t('plan.replaceMessage', { title: occupant.title, position: positionText })
-      if (
-        !(await askConfirmation({
-          title: t('plan.replaceTitle'),
-          message,
-          confirmLabel: t('plan.replace'),
-        }))
-      )
-        return
-    }
+    if (occupiedText && !(await confirmReplacement(occupiedText))) return
     const entry = {
       ...position,
       id: randomUUID(),
@@ -83,7 +76,7 @@ function AddToPlanForm({ recipe, initialServings, onAdded }: FormProps) {
       footer={
         <Button
           label={t('recipes.addToPlan')}
-          isLoading={isFetching || saveEntry.isPending}
+          isLoading={isFetching || isSaving}
           onPress={addToPlan}
         />
       }
@@ -94,7 +87,7 @@ function AddToPlanForm({ recipe, initialServings, onAdded }: FormProps) {
         <PositionFields position={position} onChange={setPosition} />
         <ServingsRow servings={servings} onChange={setServings} />
       </ListCard>
-      {occupiedText && <Notice tone="warning" message={occupiedText} />}
+      {occupiedText && !isSaving && <Notice tone="warning" message={occupiedText} />}
     </Screen>
   )
 }

@@ -11,10 +11,9 @@ import Copy from 'lucide-react-native/icons/copy'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { FloatingButton } from '../../components/FloatingButton'
 import { TabHeader } from '../../components/Headers'
@@ -22,12 +21,15 @@ import { IconButton } from '../../components/IconButton'
 import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
 import { Row } from '../../components/Stack'
+import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen'
 import { usePlan } from '../../hooks/plan/usePlan'
-import { useCopyPreviousWeek, useFillWeek } from '../../hooks/plan/useWeekPlanning'
+import { useCopyPreviousWeek } from '../../hooks/plan/useWeekPlanning'
 import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { useLocale } from '../../providers/LocaleProvider'
 import { useToday } from '../../providers/TodayProvider'
 import { SIZES, SPACING } from '../../theme'
+import { FillWeekButton } from './FillWeekButton'
 import { ROW_HEIGHT } from './PlanGrid'
 import { PlanWeek } from './PlanWeek'
 import { WeekSwitcher } from './WeekSwitcher'
@@ -37,7 +39,7 @@ const VISIBLE_DAY_COUNT = 4
 /** Late in the week, today's row would start below the fold. */
 function getScrollOffset(week: DateRange, today: CalendarDate): number {
   const dayIndex = listDates(week).indexOf(today)
-  return dayIndex < VISIBLE_DAY_COUNT ? 0 : (dayIndex - 1) * ROW_HEIGHT
+  return dayIndex < VISIBLE_DAY_COUNT ? 0 : (dayIndex - 1) * (ROW_HEIGHT + SPACING.sm)
 }
 
 export function PlanScreen() {
@@ -48,10 +50,20 @@ export function PlanScreen() {
   const week = shiftRange(getWeekRange(today, useLocale().firstWeekday), weekOffset * DAYS_PER_WEEK)
   const plan = usePlan(week)
   const previousPlan = usePlan(shiftRange(week, -DAYS_PER_WEEK))
-  const fillWeek = useFillWeek()
   const copyPreviousWeek = useCopyPreviousWeek()
   const isPastWeek = weekOffset < 0
+  const isCramped = useIsCrampedLayout()
+  const isNarrow = useIsNarrowScreen()
+  // Where the toolbar needs two lines, it scrolls with the grid, which then starts at its top.
+  const isToolbarPinned = !isCramped && !isNarrow
+  const shiftWeek = (weekCount: number) => setWeekOffset(weekOffset + weekCount)
 
+  const toolbar = (
+    <Row isWrapping gap="xs" justify="space-between">
+      <WeekSwitcher week={week} onShift={shiftWeek} />
+      {!isPastWeek && <FillWeekButton week={week} onShowNextWeek={() => shiftWeek(1)} />}
+    </Row>
+  )
   const header = (
     <>
       <TabHeader title={t('common.tabs.Plan')}>
@@ -73,19 +85,7 @@ export function PlanScreen() {
           onPress={() => navigation.navigate('ShoppingList')}
         />
       </TabHeader>
-      <Row isWrapping gap="xs" justify="space-between" style={styles.toolbar}>
-        <WeekSwitcher week={week} onShift={(weekCount) => setWeekOffset(weekOffset + weekCount)} />
-        {!isPastWeek && (
-          <Button
-            isCompact
-            variant="surface"
-            icon={WandSparkles}
-            label={t('plan.fillWeek')}
-            isLoading={fillWeek.isPending}
-            onPress={() => fillWeek.mutate(week)}
-          />
-        )}
-      </Row>
+      {isToolbarPinned && <View style={styles.toolbar}>{toolbar}</View>}
     </>
   )
   const floatingButton = (
@@ -113,8 +113,9 @@ export function PlanScreen() {
       header={header}
       floatingButton={floatingButton}
       scrollResetKey={week.startDate}
-      scrollResetOffset={plan.isSuccess ? getScrollOffset(week, today) : 0}
+      scrollResetOffset={plan.isSuccess && isToolbarPinned ? getScrollOffset(week, today) : 0}
     >
+      {!isToolbarPinned && toolbar}
       {isEmptyWeek && copyButton}
       <QueryState query={plan} skeletonHeights={Array(VISIBLE_DAY_COUNT).fill(ROW_HEIGHT)}>
         {(weekPlan) => <PlanWeek week={week} plan={weekPlan} />}

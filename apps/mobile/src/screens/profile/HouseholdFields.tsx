@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl'
 import { Column, Row } from '../../components/Stack'
 import { Stepper } from '../../components/Stepper'
 import { Text } from '../../components/Text'
+import { useIsCrampedLayout } from '../../components/useIsCrampedLayout'
 import { usePreferenceField } from './usePreferencesForm'
 
 const MEALS_PER_DAY_SEGMENTS = MEALS_PER_DAY_OPTIONS.map((value) => ({
@@ -17,6 +18,8 @@ export function HouseholdFields() {
   const { t } = useTranslation()
   const [mealsPerDay, setMealsPerDay] = usePreferenceField('mealsPerDay')
   const [householdSize, setHouseholdSize] = usePreferenceField('householdSize')
+  const isCramped = useIsCrampedLayout()
+  const Layout = isCramped ? Column : Row
 
   return (
     <>
@@ -36,8 +39,8 @@ export function HouseholdFields() {
       </Card>
       <SectionHeader title={t('profile.householdSize')} />
       <Card>
-        <Row gap="md">
-          <Column isFlexible>
+        <Layout gap="md">
+          <Column isFlexible={!isCramped}>
             <Text variant="label" color="textSecondary">
               {t('profile.householdHint')}
             </Text>
@@ -48,7 +51,7 @@ export function HouseholdFields() {
             max={MAX_HOUSEHOLD_SIZE}
             onChange={setHouseholdSize}
           />
-        </Row>
+        </Layout>
       </Card>
     </>
   )

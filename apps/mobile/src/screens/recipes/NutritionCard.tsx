@@ -21,9 +21,12 @@ export function NutritionCard({ nutrition }: { nutrition: Nutrition }) {
   const isCramped = useIsCrampedLayout()
   // The bars compare the four nutrients with each other, and imply no limit.
   const largestG = Math.max(1, ...BARS.map(({ nutrient }) => nutrition[nutrient]))
-  const details = DETAIL_NUTRIENTS.map(
-    (nutrient) =>
-      `${t(`recipes.nutrients.${nutrient}`)} ${t('common.grams', { value: nutrition[nutrient] })}`,
+  // No-break spaces keep each name on one line with its value.
+  const details = DETAIL_NUTRIENTS.map((nutrient) =>
+    `${t(`recipes.nutrients.${nutrient}`)} ${t('common.grams', { value: nutrition[nutrient] })}`.replaceAll(
+      ' ',
+      '\u00a0',
+    ),
   )
 
   return (

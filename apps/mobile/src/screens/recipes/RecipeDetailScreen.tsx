@@ -2,21 +2,24 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import CookingPot from 'lucide-react-native/icons/cooking-pot'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ButtonRow } from '../../components/ButtonRow'
-import { BackButton } from '../../components/Headers'
+import { StackHeader } from '../../components/Headers'
 import { QueryState } from '../../components/QueryState'
 import { RecipeImage } from '../../components/RecipeImage'
 import { Screen } from '../../components/Screen'
-import { Column, Row } from '../../components/Stack'
+import { Column } from '../../components/Stack'
 import { useRecipe } from '../../hooks/recipes/useRecipe'
 import type { ScreenProps } from '../../navigation/routes'
 import { useProfile } from '../../providers/contexts'
 import { useTheme } from '../../providers/ThemeProvider'
-import { RADIUS, SIZES, SPACING } from '../../theme'
+import { RADIUS, SHADOWS, SIZES, SPACING } from '../../theme'
 import { FavouriteButton } from './FavouriteButton'
 import { RecipeContent } from './RecipeContent'
+
+const IMAGE_ASPECT_RATIO = 1.25
+const BODY_OVERLAP = RADIUS.sheet
 
 export function RecipeDetailScreen({ navigation, route }: ScreenProps<'RecipeDetail'>) {
   const { recipeId } = route.params
@@ -26,12 +29,24 @@ export function RecipeDetailScreen({ navigation, route }: ScreenProps<'RecipeDet
   const { householdSize } = useProfile()
   const query = useRecipe(recipeId)
   const [servings, setServings] = useState(route.params.servings ?? householdSize)
+  const [isImageHidden, setIsImageHidden] = useState(false)
+  const imageHeight = useWindowDimensions().width / IMAGE_ASPECT_RATIO - BODY_OVERLAP
+
+  const handleScroll = (offset: number) =>
+    setIsImageHidden(offset + insets.top + SIZES.header > imageHeight)
 
   const header = (
-    <Row justify="space-between" style={[styles.header, { top: insets.top + SPACING.md }]}>
-      <BackButton />
-      {query.data && <FavouriteButton recipe={query.data} />}
-    </Row>
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top },
+        isImageHidden && { backgroundColor: colors.background, boxShadow: SHADOWS.card },
+      ]}
+    >
+      <StackHeader title={isImageHidden ? query.data?.title : undefined}>
+        {query.data && <FavouriteButton recipe={query.data} />}
+      </StackHeader>
+    </View>
   )
   const footer = query.data && (
     <ButtonRow
@@ -49,7 +64,7 @@ export function RecipeDetailScreen({ navigation, route }: ScreenProps<'RecipeDet
   )
 
   return (
-    <Screen isEdgeToEdge header={header} footer={footer}>
+    <Screen isEdgeToEdge header={header} footer={footer} onScroll={handleScroll}>
       <RecipeImage imageUrl={query.data?.imageUrl} style={styles.image} />
       <Column gap="md" style={[styles.body, { backgroundColor: colors.background }]}>
         <QueryState query={query}>
@@ -63,16 +78,10 @@ export function RecipeDetailScreen({ navigation, route }: ScreenProps<'RecipeDet
 }
 
 const styles = StyleSheet.create({
-  header: {
-    position: 'absolute',
-    zIndex: 1,
-    left: SIZES.gutter,
-    right: SIZES.gutter,
-    pointerEvents: 'box-none',
-  },
-  image: { aspectRatio: 1.25 },
+  header: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0 },
+  image: { aspectRatio: IMAGE_ASPECT_RATIO },
   body: {
-    marginTop: -RADIUS.sheet - SPACING.md,
+    marginTop: -BODY_OVERLAP - SPACING.md,
     paddingHorizontal: SIZES.gutter,
     paddingTop: 20,
     borderTopLeftRadius: RADIUS.sheet,
