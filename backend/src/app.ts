@@ -5,7 +5,7 @@ import { createArticleRouter } from './articles/routes.js'
 import { createAuthRouter } from './auth/routes.js'
 import type { Dependencies } from './dependencies.js'
 import { createHealthRouter } from './health/routes.js'
-import { handleError, HttpError } from './http/errors.js'
+import { createErrorHandler, HttpError } from './http/errors.js'
 import { createRequestLogging } from './http/requestLogging.js'
 import { createProductRouter } from './products/routes.js'
 import { createRecipeRouter } from './recipes/routes.js'
@@ -18,19 +18,20 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogging(dependencies.logger))
   app.use(helmet())
-  app.use(compression())
+  app.use(['/recipes', '/articles'], compression())
   app.use(express.json({ limit: '32kb' }))
 
+  // Product lookups are the most frequent requests, and each router that is passed has a cost.
+  app.use(createProductRouter(dependencies))
   app.use(createHealthRouter(dependencies))
   app.use(createAuthRouter(dependencies))
   app.use(createRecipeRouter(dependencies))
   app.use(createArticleRouter(dependencies))
-  app.use(createProductRouter(dependencies))
   app.use(createSupportRouter(dependencies))
 
   app.use(() => {
     throw new HttpError('not_found', 'No such route')
   })
-  app.use(handleError)
+  app.use(createErrorHandler(dependencies.logger))
   return app
 }

@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from 'express'
+import type { Logger } from 'pino'
 import { z } from 'zod'
 import { isDatabaseOutage } from '../database/outage.js'
 
@@ -55,11 +56,13 @@ function convertToHttpError(error: unknown): HttpError {
   return new HttpError('internal_error', 'Internal server error', { cause: error })
 }
 
-export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
-  const { code, message, retryAfterSeconds, cause } = convertToHttpError(error)
-  if (cause) request.log.error({ error: cause }, message)
-  if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
-  // A failed image request already has the image's type and cache lifetime.
-  response.type('json').set('Cache-Control', 'no-store')
-  response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, retryAfterSeconds })
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, _request, response, _next) => {
+    const { code, message, retryAfterSeconds, cause } = convertToHttpError(error)
+    if (cause) logger.error({ error: cause }, message)
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
+    // A failed image request already has the image's type and cache lifetime.
+    response.type('json').set('Cache-Control', 'no-store')
+    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, retryAfterSeconds })
+  }
 }

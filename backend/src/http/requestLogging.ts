@@ -1,24 +1,19 @@
-import type { Request, Response } from 'express'
+import type { RequestHandler } from 'express'
 import type { Logger } from 'pino'
-import { pinoHttp } from 'pino-http'
 
 /** Logs the route pattern only: headers hold tokens, and a URL can hold a scanned barcode. */
-export function createRequestLogging(logger: Logger) {
-  const describeRequest = (request: Request, response: Response, durationMs: number) => ({
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    durationMs,
-  })
-  return pinoHttp<Request, Response>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    serializers: { req: () => undefined },
-    customSuccessObject: (request, response, { responseTime }) =>
-      describeRequest(request, response, responseTime),
-    customErrorObject: (request, response, _error, { responseTime }) =>
-      describeRequest(request, response, responseTime),
-  })
+export function createRequestLogging(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startMs = performance.now()
+    response.on('close', () => {
+      const entry = {
+        method: request.method,
+        route: request.route?.path,
+        status: response.statusCode,
+        durationMs: Math.round(performance.now() - startMs),
+      }
+      logger.info(entry, response.writableFinished ? 'request completed' : 'request aborted')
+    })
+    next()
+  }
 }
