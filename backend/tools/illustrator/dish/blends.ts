@@ -48,7 +48,7 @@ export interface Batter extends Blend {
   fleckColors: Color[]
 }
 
-function weighColor({ blendColor, grams, pigment }: Component): WeightedColor {
+function getWeightedColor({ blendColor, grams, pigment }: Component): WeightedColor {
   return { color: blendColor, weight: grams * pigment }
 }
 
@@ -65,7 +65,10 @@ export function createBlend(
           blendColor: mixColors(piece.blendColor, COOKING_JUICES, 0.6),
         }),
   }))
-  const color = averageColors([NEUTRAL_BASE, ...[...components, ...infusions].map(weighColor)])
+  const color = averageColors([
+    NEUTRAL_BASE,
+    ...[...components, ...infusions].map(getWeightedColor),
+  ])
   return {
     components,
     color,
@@ -78,7 +81,7 @@ function createCoating(components: readonly Component[]): Coating {
   // A thin film shows the spices in a marinade or batter, not its pale base.
   const colors = components.map((component) => ({
     color: component.blendColor,
-    weight: weighColor(component).weight * (getLuma(component.blendColor) > 0.75 ? 0.3 : 1),
+    weight: getWeightedColor(component).weight * (getLuma(component.blendColor) > 0.75 ? 0.3 : 1),
   }))
   const weight = sumBy(colors, (color) => color.weight)
   return {

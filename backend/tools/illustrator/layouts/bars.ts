@@ -1,11 +1,11 @@
 import type { Dish } from '../dish/Dish.js'
 import { createBox, listRingPositions } from '../math/regions.js'
-import { drawTrayOrPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawTrayOrPlate, type TableSetting } from '../scene/serveware.js'
 import { drawBatchItem, listGridPositions } from './parts/batchItem.js'
 
-export function drawBarsLayout(stage: Stage, dish: Dish): Setting {
-  const { isWide } = drawTrayOrPlate(stage)
-  const { random } = stage.canvas
+export function drawBarsLayout(context: DrawingContext, dish: Dish): TableSetting {
+  const { isWide } = drawTrayOrPlate(context)
+  const { random } = context.canvas
   const isLong = /bar|flapjack|finger|loaf|bread/.test(dish.title)
   const outline = isLong ? createBox(62, 178, 10) : createBox(92, 92, 10)
   const columns = isWide ? [-1.5, -0.5, 0.5, 1.5] : [-1, 0, 1]
@@ -15,7 +15,7 @@ export function drawBarsLayout(stage: Stage, dish: Dish): Setting {
   const positions = isLong
     ? columns.map((column) => ({ x: column * 148, y: random.getJitter(18) }))
     : squares
-  const batchCanvas = stage.canvas.rotateRandomly(isWide ? 0.04 : 0.7)
+  const batchCanvas = context.canvas.rotateRandomly(isWide ? 0.04 : 0.7)
   for (const position of positions) {
     const canvas = batchCanvas.moveTo({ ...position, angle: random.getJitter(0.08) })
     drawBatchItem(

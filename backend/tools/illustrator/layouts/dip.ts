@@ -13,7 +13,12 @@ import {
 import { createEllipse } from '../math/regions.js'
 import { drawGarnish, drawPureeGarnish, drawSpiceDust } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawBoard, drawRamekin, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  drawBoard,
+  type DrawingContext,
+  drawRamekin,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { createSingleSide, drawSides } from '../scene/sides.js'
 
 const MIN_DIPPER_GRAMS = 9
@@ -38,7 +43,7 @@ function cutDipper(component: Component): Component {
 }
 
 /** Lays the dippers on both sides of the bowl. A lone vegetable is split between the two. */
-function drawDippers(stage: Stage, dippers: readonly Component[]): void {
+function drawDippers(context: DrawingContext, dippers: readonly Component[]): void {
   const vegetables = omitRoles(dippers, ...STARCH_ROLES).map((dipper) => ({
     ...cutDipper(dipper),
     area: Math.max(dipper.area, MIN_DIPPER_AREA),
@@ -52,7 +57,7 @@ function drawDippers(stage: Stage, dippers: readonly Component[]): void {
     const sides = heaps
       .filter((_, index) => index % 2 === halfIndex)
       .map((heap) => createSingleSide(heap))
-    drawSides(stage, sides, {
+    drawSides(context, sides, {
       ...DIPPER_RING,
       fromAngle: halfIndex * Math.PI - 1.05,
       toAngle: halfIndex * Math.PI + 1.05,
@@ -60,21 +65,21 @@ function drawDippers(stage: Stage, dippers: readonly Component[]): void {
   }
 }
 
-export function drawDipLayout(stage: Stage, dish: Dish): Setting {
+export function drawDipLayout(context: DrawingContext, dish: Dish): TableSetting {
   const dippers = dish.pieces.filter(isDipper)
   const creams = selectRoles(dish.pieces, 'cream')
   const toppings = omitComponents(selectFilling(dish.pieces), dippers)
   const dip = createBlend([...dish.blended, ...creams], toppings)
   const hasDippers = dippers.length > 0
   const radius = hasDippers ? 176 : 268
-  const canvas = stage.canvas.moveTo({ scale: hasDippers ? 1.06 : 1 })
+  const canvas = context.canvas.moveTo({ scale: hasDippers ? 1.06 : 1 })
 
   if (hasDippers) {
-    drawBoard({ ...stage, canvas })
-    drawDippers({ ...stage, canvas }, dippers)
+    drawBoard({ ...context, canvas })
+    drawDippers({ ...context, canvas }, dippers)
   }
   drawRamekin(
-    { ...stage, canvas },
+    { ...context, canvas },
     dip,
     radius,
     dish.blended.some(({ name }) => name === 'olive oil'),

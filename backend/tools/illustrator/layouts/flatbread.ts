@@ -3,7 +3,7 @@ import { createEllipse } from '../math/regions.js'
 import { clamp } from '../math/scalar.js'
 import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import { createFlatbread } from '../shapes/breads.js'
 import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
@@ -13,17 +13,17 @@ const REFERENCE_GRAMS = 55
 /** These enclose their filling, and are drawn with the top partly open. */
 const FOLDED_PATTERN = /quesadilla|g[oö]zleme|bolani|empanada|calzone|piadina/
 
-export function drawFlatbreadLayout(stage: Stage, dish: Dish): Setting {
+export function drawFlatbreadLayout(context: DrawingContext, dish: Dish): TableSetting {
   const base = findBreadBase(dish)
   const radius = clamp(
     REFERENCE_RADIUS * Math.sqrt(sumGrams(base.components) / REFERENCE_GRAMS),
     200,
     240,
   )
-  const setting = drawPlateOrBoard(stage)
-  const aspect = stage.canvas.random.pickItem([1, 1, 1.1])
+  const setting = drawPlateOrBoard(context)
+  const aspect = context.canvas.random.pickItem([1, 1, 1.1])
   const outline = createEllipse(radius * aspect, radius / aspect)
-  const canvas = stage.canvas.rotateRandomly(0.25)
+  const canvas = context.canvas.rotateRandomly(0.25)
   canvas.place(createFlatbread(base.palette, outline, 12, canvas.random), {
     depicts: base.components,
   })

@@ -9,7 +9,12 @@ import {
 import { createEllipse } from '../math/regions.js'
 import { drawCitrus, drawDollop, drawDrizzle, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawBowl, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  drawBowl,
+  type DrawingContext,
+  FOOD_RADIUS,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { createSingleSide, drawSides, FULL_RING } from '../scene/sides.js'
 import { drawSaladLayout } from './salad.js'
 
@@ -18,13 +23,13 @@ const MAX_SECTION_COUNT = 7
 const MIN_SECTION_GRAMS = 18
 const MIN_SECTION_AREA = 30000
 
-export function drawGrainBowlLayout(stage: Stage, dish: Dish): Setting {
+export function drawGrainBowlLayout(context: DrawingContext, dish: Dish): TableSetting {
   const filling = selectFilling(dish.pieces).toSorted((first, second) => second.area - first.area)
   const sections = filling
     .filter(({ grams }) => grams >= MIN_SECTION_GRAMS)
     .slice(0, MAX_SECTION_COUNT)
-  if (sections.length < MIN_SECTION_COUNT) return drawSaladLayout(stage, dish)
-  const extras = omitComponents(filling, sections)
+  if (sections.length < MIN_SECTION_COUNT) return drawSaladLayout(context, dish)
+  const centerComponents = omitComponents(filling, sections)
   const dressing = createBlend(dish.blended)
   const glaze = createBlend(selectRoles(dish.blended, 'seasoning'))
   const sides = sections.map((section) => ({
@@ -37,17 +42,17 @@ export function drawGrainBowlLayout(stage: Stage, dish: Dish): Setting {
     area: Math.max(section.area, MIN_SECTION_AREA),
   }))
 
-  drawBowl(stage)
-  const canvas = stage.canvas.clipTo(createEllipse(FOOD_RADIUS + 22)).rotateRandomly()
+  drawBowl(context)
+  const canvas = context.canvas.clipTo(createEllipse(FOOD_RADIUS + 22)).rotateRandomly()
   const scale = sections.length > 4 ? 1.04 : 1.16
   const radius = 138 / scale
-  drawSides({ ...stage, canvas: canvas.moveTo({ scale }) }, sides, {
+  drawSides({ ...context, canvas: canvas.moveTo({ scale }) }, sides, {
     ...FULL_RING,
     radiusX: radius,
     radiusY: radius,
     halfWidth: 125 / scale,
   })
-  drawMixture(canvas, extras, createEllipse(80), { coverage: 1, scale: 0.85 })
+  drawMixture(canvas, centerComponents, createEllipse(80), { coverage: 1, scale: 0.85 })
   if (dressing.grams >= 35) drawDollop(canvas, dressing, 62)
   else if (dressing.grams >= 5) drawDrizzle(canvas, dressing, createEllipse(170, 120))
   drawGarnish(canvas, dish, createEllipse(185))

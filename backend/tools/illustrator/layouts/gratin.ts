@@ -14,10 +14,10 @@ import { fitBatches } from '../scene/mixture.js'
 import { createBatch, scatterBatches } from '../scene/scatter.js'
 import {
   drawBakingDish,
+  type DrawingContext,
   drawLiquidFill,
   LIQUID_ELEVATION,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { createBake } from '../shapes/bakes.js'
 import { drawSimmeredPieces } from './parts/simmeredPieces.js'
@@ -44,7 +44,7 @@ function isCrustIngredient({ role, name }: Component, isBlended: boolean): boole
 }
 
 /** A baked dish. A pie has a portion of its crust spooned away, which shows the filling. */
-export function drawGratinLayout(stage: Stage, dish: Dish): Setting {
+export function drawGratinLayout(context: DrawingContext, dish: Dish): TableSetting {
   const crumbs = dish.isSweet ? selectRoles(dish.pieces, 'grain') : []
   const crustParts = [
     ...dish.blended.filter((component) => isCrustIngredient(component, true)),
@@ -59,8 +59,8 @@ export function drawGratinLayout(stage: Stage, dish: Dish): Setting {
   const isCovered = COVERED_DISH_PATTERN.test(dish.title) && crust.grams >= MIN_CRUST_GRAMS
   const isSet = !isCovered && crust.grams > sauce.grams * 0.6 && crust.grams > 50
 
-  const outline = drawBakingDish(stage)
-  const canvas = drawLiquidFill(stage.canvas, sauce, 'sauce', outline)
+  const outline = drawBakingDish(context)
+  const canvas = drawLiquidFill(context.canvas, sauce, 'sauce', outline)
   const drawCrust = (getInset: Outline['getInset'], elevation: number) => {
     const options = {
       outline: { ...outline, getInset },

@@ -3,7 +3,7 @@ import { type Dish, findHeaviest, omitComponents } from '../dish/Dish.js'
 import { createEllipse, getPolarPoint } from '../math/regions.js'
 import { TAU } from '../math/scalar.js'
 import { drawCitrus } from '../scene/garnish.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import { createLeaf } from '../shapes/leaves.js'
 import type { Palette } from '../shapes/palette.js'
 import { type BreadBase, drawBreadFilling } from './parts/breadBase.js'
@@ -11,7 +11,7 @@ import { type BreadBase, drawBreadFilling } from './parts/breadBase.js'
 const DEFAULT_CUP: Palette = { color: 0x64ac30, accent: 0xc8e474, skin: 0x64ac30 }
 const CUP_COUNT = 3
 
-export function drawLettuceCupsLayout(stage: Stage, dish: Dish): Setting {
+export function drawLettuceCupsLayout(context: DrawingContext, dish: Dish): TableSetting {
   const cup =
     findHeaviest(dish.pieces.filter(({ name }) => /lettuce|chicory|leaf$/.test(name))) ??
     findHeaviest(dish.pieces.filter(({ name }) => /cabbage|greens|chard/.test(name)))
@@ -25,8 +25,8 @@ export function drawLettuceCupsLayout(stage: Stage, dish: Dish): Setting {
     topping: { ...dish, pieces: omitComponents(dish.pieces, [cup]) },
   }
 
-  const setting = drawPlateOrBoard(stage)
-  const plateCanvas = stage.canvas.rotateRandomly()
+  const setting = drawPlateOrBoard(context)
+  const plateCanvas = context.canvas.rotateRandomly()
   for (let index = 0; index < CUP_COUNT; index++) {
     const angle = (index * TAU) / CUP_COUNT
     const canvas = plateCanvas.moveTo({ ...getPolarPoint(angle, 132), angle: angle + 1.25 })

@@ -14,12 +14,12 @@ import type { Canvas } from '../scene/Canvas.js'
 import { drawGarnish } from '../scene/garnish.js'
 import {
   drawBowl,
+  type DrawingContext,
   drawLiquidFill,
   drawPlate,
   drawSkillet,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { drawSidesBehind } from '../scene/sides.js'
 import { drawStarchHeap } from '../scene/starch.js'
@@ -78,12 +78,12 @@ function drawBalls(
 }
 
 /** Balls or dumplings, either simmered in their sauce or on a plate with sides. */
-export function drawMeatballsLayout(stage: Stage, dish: Dish): Setting {
+export function drawMeatballsLayout(context: DrawingContext, dish: Dish): TableSetting {
   const { mixture, sauce, accompaniments } = splitMixture(dish)
 
   if (sumGrams(selectRoles(sauce.components, 'liquid')) < MIN_SAUCE_GRAMS) {
-    drawPlate(stage)
-    const canvas = drawSidesBehind(stage, listMixtureSides(dish, accompaniments, sauce), 78)
+    drawPlate(context)
+    const canvas = drawSidesBehind(context, listMixtureSides(dish, accompaniments, sauce), 78)
     drawBalls(
       canvas,
       dish,
@@ -100,9 +100,9 @@ export function drawMeatballsLayout(stage: Stage, dish: Dish): Setting {
     ...sauce.components,
     ...divideComponents(selectRoles(dish.blended, 'seasoning'), 2),
   ])
-  if (hasHeap) drawBowl(stage)
-  else drawSkillet(stage)
-  const canvas = drawLiquidFill(stage.canvas, seasonedSauce, 'sauce').rotateRandomly()
+  if (hasHeap) drawBowl(context)
+  else drawSkillet(context)
+  const canvas = drawLiquidFill(context.canvas, seasonedSauce, 'sauce').rotateRandomly()
   drawSimmeredPieces(
     canvas,
     selectFilling(omitComponents(accompaniments, heaps)),

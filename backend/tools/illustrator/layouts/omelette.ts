@@ -14,12 +14,12 @@ import { drawMixture, fitBatches } from '../scene/mixture.js'
 import { scatterBatches } from '../scene/scatter.js'
 import {
   drawBowl,
+  type DrawingContext,
   drawLiquidFill,
   drawPlate,
   drawSkillet,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { drawSidesBehind, groupSides } from '../scene/sides.js'
 import { createBake } from '../shapes/bakes.js'
@@ -31,13 +31,13 @@ const FOLDED_RADIUS = 212
 const SURFACE = { roughness: 0.4, gloss: 0.5, heatSource: 'oven' } as const
 
 function drawCustard(
-  stage: Stage,
+  context: DrawingContext,
   dish: Dish,
   batter: Batter,
   filling: readonly Component[],
-): Setting {
-  drawBowl(stage)
-  const canvas = drawLiquidFill(stage.canvas, batter, 'broth')
+): TableSetting {
+  drawBowl(context)
+  const canvas = drawLiquidFill(context.canvas, batter, 'broth')
   drawMixture(canvas, filling, createEllipse(150), { coverage: 0.7, sinkRatio: 0.2 })
   drawGarnish(canvas, dish, createEllipse(160))
   return { utensil: 'spoon' }
@@ -45,17 +45,17 @@ function drawCustard(
 
 /** A frittata with one slice drawn out. */
 function drawOpenOmelette(
-  stage: Stage,
+  context: DrawingContext,
   dish: Dish,
   batter: Batter,
   filling: readonly Component[],
-): Setting {
-  const isInPan = stage.canvas.random.getBoolean()
-  if (isInPan) drawSkillet(stage)
-  else drawPlate(stage)
+): TableSetting {
+  const isInPan = context.canvas.random.getBoolean()
+  if (isInPan) drawSkillet(context)
+  else drawPlate(context)
   const disc = createEllipse(isInPan ? FOOD_RADIUS : FOOD_RADIUS - 18)
   const getCutInset = (x: number, y: number) => x * 0.44 - Math.abs(y) * 0.9
-  const canvas = stage.canvas.rotateRandomly()
+  const canvas = context.canvas.rotateRandomly()
   for (const isSlice of [false, true]) {
     const getInset = (x: number, y: number) =>
       Math.min(disc.getInset(x, y), getCutInset(x, y) * (isSlice ? 1 : -1))
@@ -88,14 +88,14 @@ function drawOpenOmelette(
 
 /** The upper half is narrower than the lower one, so that the filling shows between them. */
 function drawFoldedOmelette(
-  stage: Stage,
+  context: DrawingContext,
   dish: Dish,
   batter: Batter,
   filling: readonly Component[],
-): Setting {
-  drawPlate(stage)
+): TableSetting {
+  drawPlate(context)
   const sides = groupSides(omitComponents(omitRoles(dish.pieces, ...GARNISH_ROLES), filling))
-  const canvas = drawSidesBehind(stage, sides, 14).moveTo({ y: sides.length > 0 ? 0 : -70 })
+  const canvas = drawSidesBehind(context, sides, 14).moveTo({ y: sides.length > 0 ? 0 : -70 })
   const drawHalf = (radius: number, thickness: number, depthRatio: number) => {
     const getInset = (x: number, y: number) =>
       Math.min(radius - getLength(x, y / depthRatio), y + 18 - (x * x) / 3000)
@@ -116,10 +116,10 @@ function drawFoldedOmelette(
   return { utensil: 'fork' }
 }
 
-export function drawOmeletteLayout(stage: Stage, dish: Dish): Setting {
+export function drawOmeletteLayout(context: DrawingContext, dish: Dish): TableSetting {
   const batter = createBatter(dish.blended)
   const filling = selectFilling(dish.pieces).filter(({ isCooked }) => isCooked)
-  if (CUSTARD_PATTERN.test(dish.title)) return drawCustard(stage, dish, batter, filling)
+  if (CUSTARD_PATTERN.test(dish.title)) return drawCustard(context, dish, batter, filling)
   const isFolded = /fold|roll/.test(dish.method) && !OPEN_OMELETTE_PATTERN.test(dish.title)
-  return (isFolded ? drawFoldedOmelette : drawOpenOmelette)(stage, dish, batter, filling)
+  return (isFolded ? drawFoldedOmelette : drawOpenOmelette)(context, dish, batter, filling)
 }

@@ -5,7 +5,7 @@ import { smoothStep, TAU } from '../math/scalar.js'
 import type { Shape } from '../render/Placement.js'
 import { drawCreams, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlate, type TableSetting } from '../scene/serveware.js'
 import { createBake } from '../shapes/bakes.js'
 import { addRelief } from '../shapes/ovoids.js'
 import { GOLDEN_CRUST } from '../shapes/palette.js'
@@ -24,7 +24,7 @@ function addWaffleGrid(shape: Shape, outline: Outline): Shape {
   })
 }
 
-export function drawPancakesLayout(stage: Stage, dish: Dish): Setting {
+export function drawPancakesLayout(context: DrawingContext, dish: Dish): TableSetting {
   const batter = createBatter(dish.blended)
   const isThin = THIN_PANCAKE_PATTERN.test(dish.title)
   const isWaffle = /waffle/.test(dish.title)
@@ -32,8 +32,8 @@ export function drawPancakesLayout(stage: Stage, dish: Dish): Setting {
   const count = isThin || isWaffle || batter.grams < 90 ? 2 : 3
   const filling = omitRoles(dish.pieces, ...GARNISH_ROLES)
 
-  drawPlate(stage)
-  const canvas = stage.canvas.rotateRandomly()
+  drawPlate(context)
+  const canvas = context.canvas.rotateRandomly()
   for (let index = 0; index < count; index++) {
     const position = index / (count - 1) - 0.5
     const options = {

@@ -10,7 +10,7 @@ import {
 import { drawCitrus } from '../scene/garnish.js'
 import { fitBatches } from '../scene/mixture.js'
 import { scatterBatches } from '../scene/scatter.js'
-import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlate, type TableSetting } from '../scene/serveware.js'
 import { drawSidesBehind } from '../scene/sides.js'
 import { createBake } from '../shapes/bakes.js'
 import { createDumpling } from '../shapes/pasta.js'
@@ -48,15 +48,15 @@ function listPattyPositions(title: string, hasSides: boolean): Point[] {
 }
 
 /** Burgers, fritters and fishcakes, and pasties with any unblended filling shown beside them. */
-export function drawPattiesLayout(stage: Stage, dish: Dish): Setting {
+export function drawPattiesLayout(context: DrawingContext, dish: Dish): TableSetting {
   const { mixture, sauce, accompaniments } = splitMixture(dish)
   const isPasty = PASTY_PATTERN.test(dish.title)
   const inclusions = isPasty ? [] : accompaniments.filter((piece) => isInclusion(piece, dish.title))
   const sides = listMixtureSides(dish, omitComponents(accompaniments, inclusions), sauce)
   const outline = choosePattyOutline(dish.title)
 
-  drawPlate(stage)
-  const canvas = drawSidesBehind(stage, sides, 62)
+  drawPlate(context)
+  const canvas = drawSidesBehind(context, sides, 62)
   const { random } = canvas
   for (const position of listPattyPositions(dish.title, sides.length > 0)) {
     const depicts = mixture.components

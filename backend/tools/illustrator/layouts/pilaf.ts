@@ -1,12 +1,12 @@
 import { type Dish, selectFilling } from '../dish/Dish.js'
-import { drawCasserole, type Setting, type Stage } from '../scene/serveware.js'
+import { drawCasserole, type DrawingContext, type TableSetting } from '../scene/serveware.js'
 import { drawBowlOrPlate, drawTossedHeap } from './parts/tossedHeap.js'
 
-export function drawPilafLayout(stage: Stage, dish: Dish): Setting {
+export function drawPilafLayout(context: DrawingContext, dish: Dish): TableSetting {
   const isInPan =
-    /paella|jambalaya|biryani|arroz/.test(dish.title) || stage.canvas.random.getBoolean(0.2)
-  if (isInPan) drawCasserole(stage)
-  else drawBowlOrPlate(stage)
-  drawTossedHeap(stage.canvas, dish, selectFilling(dish.pieces))
+    /paella|jambalaya|biryani|arroz/.test(dish.title) || context.canvas.random.getBoolean(0.2)
+  if (isInPan) drawCasserole(context)
+  else drawBowlOrPlate(context)
+  drawTossedHeap(context.canvas, dish, selectFilling(dish.pieces))
   return isInPan ? {} : { utensil: 'fork' }
 }

@@ -15,9 +15,10 @@ import {
 import { createEllipse } from '../math/regions.js'
 import type { Canvas } from '../scene/Canvas.js'
 import { drawCitrus, drawGarnish } from '../scene/garnish.js'
+import { drawLiquid } from '../scene/liquid.js'
 import { drawMixture } from '../scene/mixture.js'
 import { createBatch, drawFan, drawPiece } from '../scene/scatter.js'
-import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlate, type TableSetting } from '../scene/serveware.js'
 import {
   applyWholeForm,
   createBlendSides,
@@ -26,7 +27,6 @@ import {
   groupSides,
   isDough,
 } from '../scene/sides.js'
-import { createLiquid } from '../shapes/liquids.js'
 
 const MIN_WHOLE_FOOTPRINT = 46
 const POOLED_SAUCE_GRAMS = 45
@@ -44,11 +44,11 @@ function findCentrepiece(pieces: readonly Component[]): Component | undefined {
 
 /** Draws a fillet, carved meat, eggs or a heap of pieces along the x axis. */
 function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): void {
-  const whole = applyWholeForm(component)
-  const { footprint, fan } = getPieceForm(whole.form)
-  if (fan) return drawFan(canvas, whole, 300, { sauce, scale: 1.08 })
-  if (footprint < MIN_WHOLE_FOOTPRINT || whole.form === 'boiledEgg') {
-    drawMixture(canvas.moveTo({ y: 14 }), [whole], createEllipse(175, 118), {
+  const wholeComponent = applyWholeForm(component)
+  const { footprint, fan } = getPieceForm(wholeComponent.form)
+  if (fan) return drawFan(canvas, wholeComponent, 300, { sauce, scale: 1.08 })
+  if (footprint < MIN_WHOLE_FOOTPRINT || wholeComponent.form === 'boiledEgg') {
+    drawMixture(canvas.moveTo({ y: 14 }), [wholeComponent], createEllipse(175, 118), {
       sauce,
       coverage: 1.6,
       scale: footprint < 20 ? 1.08 : 1.25,
@@ -56,11 +56,17 @@ function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): v
     return
   }
   const count =
-    whole.role === 'egg' ? createBatch(whole).count : footprint > 90 ? 1 : footprint > 60 ? 2 : 4
+    wholeComponent.role === 'egg'
+      ? createBatch(wholeComponent).count
+      : footprint > 90
+        ? 1
+        : footprint > 60
+          ? 2
+          : 4
   for (let index = 0; index < count; index++) {
     const position = index - (count - 1) / 2
     const placement =
-      count === 1 || whole.form === 'skinOnFillet'
+      count === 1 || wholeComponent.form === 'skinOnFillet'
         ? {
             x: position * 30,
             y: position * 84 + 8,
@@ -73,7 +79,7 @@ function drawCentrepiece(canvas: Canvas, component: Component, sauce?: Blend): v
             angle: 1.15 + canvas.random.getJitter(0.2),
             scale: 1.1,
           }
-    drawPiece(canvas, whole, { ...placement, sauce, tilt: 0.03 })
+    drawPiece(canvas, wholeComponent, { ...placement, sauce, tilt: 0.03 })
   }
 }
 
@@ -94,31 +100,33 @@ function classifyBody(dish: Dish, body: Blend): 'pool' | 'coating' | 'centrepiec
   return liquidGrams > Math.max(POOLED_SAUCE_GRAMS, body.grams * 0.6) && !isThick ? 'pool' : 'side'
 }
 
-export function drawPlateLayout(stage: Stage, dish: Dish): Setting {
+export function drawPlateLayout(context: DrawingContext, dish: Dish): TableSetting {
   const body = createBlend(dish.blended)
-  const bodyUse = classifyBody(dish, body)
-  const centrepiece = bodyUse === 'centrepiece' ? undefined : findCentrepiece(dish.pieces)
+  const bodyRole = classifyBody(dish, body)
+  const centrepiece = bodyRole === 'centrepiece' ? undefined : findCentrepiece(dish.pieces)
   const spices = selectRoles(dish.blended, 'seasoning')
   const sides = [
     ...groupSides(omitComponents(omitRoles(dish.pieces, ...GARNISH_ROLES), [centrepiece])),
-    ...(bodyUse === 'side'
+    ...(bodyRole === 'side'
       ? createBlendSides(createBlend(omitComponents(dish.blended, spices)))
       : []),
     ...createBlendSides(createBlend(selectRoles(dish.pieces, 'cream'))),
   ]
 
-  drawPlate(stage)
-  const canvas = drawSidesBehind(stage, sides)
-  if (bodyUse === 'pool') {
-    const pool = createLiquid(
-      { outline: createEllipse(175, 108), color: body.color, consistency: 'sauce', heapHeight: 3 },
-      canvas.random,
-    )
-    canvas.place(pool, { y: 16, depicts: body.components })
+  drawPlate(context)
+  const canvas = drawSidesBehind(context, sides)
+  if (bodyRole === 'pool') {
+    drawLiquid(canvas, body, {
+      outline: createEllipse(175, 108),
+      consistency: 'sauce',
+      heapHeight: 3,
+      y: 16,
+    })
   }
-  if (bodyUse === 'centrepiece') drawBakedSlices(canvas.moveTo({ y: 10 }), body.components, 3, 1.15)
+  if (bodyRole === 'centrepiece')
+    drawBakedSlices(canvas.moveTo({ y: 10 }), body.components, 3, 1.15)
   if (centrepiece)
-    drawCentrepiece(canvas, centrepiece, bodyUse === 'side' ? createBlend(spices) : body)
+    drawCentrepiece(canvas, centrepiece, bodyRole === 'side' ? createBlend(spices) : body)
   drawCitrus(canvas.moveTo({ x: -70, y: sides.length > 0 ? 122 : 150, angle: 0.35 }), dish)
   drawGarnish(
     canvas.moveTo({ y: -35 }),

@@ -1,9 +1,9 @@
 import { type Dish, omitComponents } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
-import { getDome, getLength } from '../math/scalar.js'
+import { getDomeHeight, getLength } from '../math/scalar.js'
 import type { Canvas } from '../scene/Canvas.js'
 import { drawPiece } from '../scene/scatter.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import {
   BREAD_SLICE_OUTLINE,
   createBreadSlice,
@@ -19,7 +19,10 @@ function drawPocket(canvas: Canvas, base: BreadBase, count: number): void {
     extentX: POCKET_RADIUS,
     extentY: POCKET_RADIUS * 1.2,
     getInset: (x: number, y: number) =>
-      Math.min(POCKET_RADIUS - getLength(x, y / 1.1), y + edgeCurve * getDome(x / POCKET_RADIUS)),
+      Math.min(
+        POCKET_RADIUS - getLength(x, y / 1.1),
+        y + edgeCurve * getDomeHeight(x / POCKET_RADIUS),
+      ),
   })
   canvas.place(createFlatbread(base.palette, createHalf(70), 6, canvas.random), {
     depicts: base.components,
@@ -35,10 +38,10 @@ function drawPocket(canvas: Canvas, base: BreadBase, count: number): void {
 }
 
 /** A filled pitta, or a sandwich whose top slice is set aside to show the filling. */
-export function drawSandwichLayout(stage: Stage, dish: Dish): Setting {
+export function drawSandwichLayout(context: DrawingContext, dish: Dish): TableSetting {
   const base = findBreadBase(dish)
-  const setting = drawPlateOrBoard(stage)
-  const canvas = stage.canvas.rotateRandomly(0.5)
+  const setting = drawPlateOrBoard(context)
+  const canvas = context.canvas.rotateRandomly(0.5)
 
   if (base.form === 'flatbread') {
     const isWhole = base.unitCount >= 0.75

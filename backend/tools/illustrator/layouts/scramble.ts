@@ -9,12 +9,17 @@ import {
 import { createEllipse } from '../math/regions.js'
 import { drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawPlate, drawSkillet, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  type DrawingContext,
+  drawPlate,
+  drawSkillet,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { drawSidesBehind, groupSides } from '../scene/sides.js'
 import { drawTossedHeap } from './parts/tossedHeap.js'
 
 /** Scrambled egg or tofu, or a hash. Bread and salad vegetables go beside it. */
-export function drawScrambleLayout(stage: Stage, dish: Dish): Setting {
+export function drawScrambleLayout(context: DrawingContext, dish: Dish): TableSetting {
   const mashed = selectRoles(dish.blended, 'protein', 'egg', 'flour', 'starch', 'pulse')
   const curdPalette = createPalette(createBlend(dish.blended).color)
   const curds = mashed.map((component): Component => ({
@@ -24,22 +29,22 @@ export function drawScrambleLayout(stage: Stage, dish: Dish): Setting {
     palette: curdPalette,
   }))
   const filling = [...curds, ...selectFilling(dish.pieces)]
-  const beside = [
+  const sideComponents = [
     ...selectRoles(dish.pieces, 'bread', 'grain'),
     ...filling.filter(({ isCooked }) => !isCooked),
   ]
 
-  if (beside.length === 0) {
-    const isInPan = stage.canvas.random.getBoolean()
-    if (isInPan) drawSkillet(stage)
-    else drawPlate(stage)
-    drawTossedHeap(stage.canvas, dish, filling)
+  if (sideComponents.length === 0) {
+    const isInPan = context.canvas.random.getBoolean()
+    if (isInPan) drawSkillet(context)
+    else drawPlate(context)
+    drawTossedHeap(context.canvas, dish, filling)
     return isInPan ? {} : { utensil: 'fork' }
   }
 
-  drawPlate(stage)
-  const canvas = drawSidesBehind(stage, groupSides(beside), 58)
-  drawMixture(canvas, omitComponents(filling, beside), createEllipse(205, 150), {
+  drawPlate(context)
+  const canvas = drawSidesBehind(context, groupSides(sideComponents), 58)
+  drawMixture(canvas, omitComponents(filling, sideComponents), createEllipse(205, 150), {
     sauce: createBlend(dish.blended),
     coverage: 2.1,
   })

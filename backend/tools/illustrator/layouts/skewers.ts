@@ -5,7 +5,7 @@ import { getKeyword, isInDishName, sharesSentence } from '../dish/recipeText.js'
 import { createBox, createEllipse } from '../math/regions.js'
 import { drawGarnish } from '../scene/garnish.js'
 import { drawPiece } from '../scene/scatter.js'
-import { drawPlate, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlate, type TableSetting } from '../scene/serveware.js'
 import { createBlendSides, drawSidesBehind, groupSides } from '../scene/sides.js'
 import { createBake } from '../shapes/bakes.js'
 import { createStick } from '../shapes/tableware.js'
@@ -44,7 +44,7 @@ function cutForSkewer(component: Component, isGrilled: boolean): Component {
   return { ...component, form, isBrowned: isGrilled }
 }
 
-export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
+export function drawSkewersLayout(context: DrawingContext, dish: Dish): TableSetting {
   const isKofta = [...dish.blended, ...dish.pieces].some(({ form }) => form === 'mince')
   const { mixture, sauce, accompaniments } = splitMixture(dish)
   const threaded = isKofta
@@ -60,8 +60,8 @@ export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
   const proteins = selectRoles(threaded, 'protein')
   const others = omitComponents(threaded, proteins)
 
-  drawPlate(stage)
-  const plateCanvas = drawSidesBehind(stage, sides, 52)
+  drawPlate(context)
+  const plateCanvas = drawSidesBehind(context, sides, 52)
   for (const row of [-1, 0, 1]) {
     const canvas = plateCanvas.moveTo({ x: row * 8, y: row * SKEWER_SPACING, angle: row * 0.04 })
     canvas.place(createStick(245, 4), { x: 22 })
@@ -97,7 +97,7 @@ export function drawSkewersLayout(stage: Stage, dish: Dish): Setting {
   }
   drawGarnish(
     plateCanvas,
-    { ...dish, pieces: stage.canvas.selectUndrawn(dish.pieces) },
+    { ...dish, pieces: context.canvas.selectUndrawn(dish.pieces) },
     createEllipse(170, 110),
   )
   return { utensil: 'fork' }

@@ -14,11 +14,11 @@ import { drawMixture } from '../scene/mixture.js'
 import { drawPiece } from '../scene/scatter.js'
 import {
   drawCasserole,
+  type DrawingContext,
   drawLiquidFill,
   drawSkillet,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
@@ -26,7 +26,7 @@ const MIN_SAUCE_GRAMS = 40
 const SERVINGS_PER_PAN = 2
 const EGG_RING_RADIUS = 122
 
-export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
+export function drawSkilletEggsLayout(context: DrawingContext, dish: Dish): TableSetting {
   const eggs = selectRoles([...dish.pieces, ...dish.blended], 'egg')
   const filling = divideComponents(
     omitComponents(selectFilling(dish.pieces), eggs),
@@ -35,11 +35,11 @@ export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
   const sauce = createBlend(omitComponents(dish.blended, eggs), filling)
   const outline = createEllipse(FOOD_RADIUS)
 
-  if (stage.canvas.random.getBoolean(0.7)) drawSkillet(stage)
-  else drawCasserole(stage)
+  if (context.canvas.random.getBoolean(0.7)) drawSkillet(context)
+  else drawCasserole(context)
   const hasSauce = sauce.grams >= MIN_SAUCE_GRAMS || filling.some(({ name }) => name === 'tomato')
   const canvas = (
-    hasSauce ? drawLiquidFill(stage.canvas, sauce, 'sauce') : stage.canvas.clipTo(outline)
+    hasSauce ? drawLiquidFill(context.canvas, sauce, 'sauce') : context.canvas.clipTo(outline)
   ).rotateRandomly()
   if (hasSauce) drawSimmeredPieces(canvas, filling, sauce, outline, 0.7)
   else drawMixture(canvas, filling, outline, { sauce, coverage: 2.1 })
@@ -49,7 +49,7 @@ export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
     2,
     4,
   )
-  const spots = Array.from({ length: eggCount }, (_, index) => ({
+  const circles = Array.from({ length: eggCount }, (_, index) => ({
     ...getPolarPoint(
       (index * TAU) / eggCount + canvas.random.getJitter(0.15),
       EGG_RING_RADIUS + canvas.random.getJitter(10),
@@ -57,9 +57,9 @@ export function drawSkilletEggsLayout(stage: Stage, dish: Dish): Setting {
     radius: 60,
   }))
   for (const egg of eggs) {
-    for (const { x, y } of spots) drawPiece(canvas, egg, { x, y, tilt: 0, scale: 1.05 })
+    for (const { x, y } of circles) drawPiece(canvas, egg, { x, y, tilt: 0, scale: 1.05 })
   }
-  drawToppings(canvas, dish.pieces, createEllipse(225), 1, spots)
+  drawToppings(canvas, dish.pieces, createEllipse(225), 1, circles)
   drawGarnish(canvas, { ...dish, pieces: omitRoles(dish.pieces, 'topping') }, createEllipse(215))
   return {}
 }

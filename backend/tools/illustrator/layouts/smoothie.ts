@@ -2,17 +2,17 @@ import { createBlend } from '../dish/blends.js'
 import { type Dish, omitRoles, selectRoles } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
 import { drawGarnish, drawSpiceDust } from '../scene/garnish.js'
+import { drawLiquid } from '../scene/liquid.js'
 import { fitBatches } from '../scene/mixture.js'
 import { scatterBatches } from '../scene/scatter.js'
-import type { Setting, Stage } from '../scene/serveware.js'
-import { createLiquid } from '../shapes/liquids.js'
+import type { DrawingContext, TableSetting } from '../scene/serveware.js'
 import { createStick } from '../shapes/tableware.js'
 import { createGlassWall, GLASS_HEIGHT, GLASS_RIM_RADIUS } from '../shapes/vessels.js'
 
 const GLASS_Y = -92
 
 /** A glass with a straw. The fruit that went into the drink lies around it. */
-export function drawSmoothieLayout({ canvas, theme }: Stage, dish: Dish): Setting {
+export function drawSmoothieLayout({ canvas, theme }: DrawingContext, dish: Dish): TableSetting {
   const { random } = canvas
   const drink = createBlend([...dish.blended, ...selectRoles(dish.pieces, 'cream')])
   const produce = selectRoles(
@@ -39,11 +39,11 @@ export function drawSmoothieLayout({ canvas, theme }: Stage, dish: Dish): Settin
   const glassCanvas = canvas.moveTo({ y: GLASS_Y })
   glassCanvas.place(createGlassWall(drink.color), { elevation: 0 })
   const surface = createEllipse(GLASS_RIM_RADIUS - 13, (GLASS_RIM_RADIUS - 13) * 0.85)
-  const liquid = createLiquid(
-    { outline: surface, color: drink.color, consistency: 'smooth' },
-    random,
-  )
-  glassCanvas.place(liquid, { elevation: GLASS_HEIGHT - 12, depicts: drink.components })
+  drawLiquid(glassCanvas, drink, {
+    outline: surface,
+    consistency: 'smooth',
+    elevation: GLASS_HEIGHT - 12,
+  })
   const topCanvas = glassCanvas.moveTo({ x: -28, y: 14 })
   drawSpiceDust(topCanvas, dish, createEllipse(95, 60))
   const [fruit] = selectRoles(produce, 'fruit')

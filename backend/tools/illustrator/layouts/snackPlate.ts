@@ -6,7 +6,7 @@ import type { Canvas } from '../scene/Canvas.js'
 import { drawDrizzle, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawFan } from '../scene/scatter.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import {
   applyWholeForm,
   createBlendSides,
@@ -50,7 +50,11 @@ function drawPlatter(canvas: Canvas, heaps: readonly Component[], sauce: Blend):
   if (sauce.grams >= 12) drawDrizzle(canvas.moveTo({ scale: 1.5 }), sauce, createEllipse(125, 95))
 }
 
-function drawSeparateHeaps(stage: Stage, heaps: readonly Component[], sauce: Blend): void {
+function drawSeparateHeaps(
+  context: DrawingContext,
+  heaps: readonly Component[],
+  sauce: Blend,
+): void {
   const sauceSides = createBlendSides(sauce)
   const sides = [
     ...heaps.map((heap) => createSingleSide(heap, sauceSides.length > 0 ? undefined : sauce)),
@@ -61,21 +65,21 @@ function drawSeparateHeaps(stage: Stage, heaps: readonly Component[], sauce: Ble
       ? sides.toSorted((first, second) => first.area - second.area)[0]
       : undefined
   const radius = centerSide ? 140 : 56 + sides.length * 15
-  const ringStage = {
-    ...stage,
-    canvas: stage.canvas.moveTo({ scale: sides.length > 3 ? 1.15 : 1.3 }),
+  const ringContext = {
+    ...context,
+    canvas: context.canvas.moveTo({ scale: sides.length > 3 ? 1.15 : 1.3 }),
   }
   const ring = { ...FULL_RING, radiusX: radius, radiusY: radius, halfWidth: centerSide ? 80 : 92 }
   drawSides(
-    ringStage,
+    ringContext,
     sides.filter((side) => side !== centerSide),
     ring,
   )
-  centerSide?.draw(ringStage, createEllipse(70))
+  centerSide?.draw(ringContext, createEllipse(70))
 }
 
-export function drawSnackPlateLayout(stage: Stage, dish: Dish): Setting {
-  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(stage, dish)
+export function drawSnackPlateLayout(context: DrawingContext, dish: Dish): TableSetting {
+  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(context, dish)
   const heaps = dish.pieces.filter(isHeap)
   const factor = Math.max(1, MIN_TOTAL_AREA / sumArea(heaps))
   const enlarged = heaps.map((heap) =>
@@ -88,10 +92,10 @@ export function drawSnackPlateLayout(stage: Stage, dish: Dish): Setting {
     sauce.grams < 45 &&
     selectRoles(heaps, 'bread').length === 0
 
-  const setting = drawPlateOrBoard(stage)
-  const canvas = stage.canvas.rotateRandomly()
+  const setting = drawPlateOrBoard(context)
+  const canvas = context.canvas.rotateRandomly()
   if (isPlatter) drawPlatter(canvas, enlarged, sauce)
-  else drawSeparateHeaps({ ...stage, canvas }, enlarged, sauce)
+  else drawSeparateHeaps({ ...context, canvas }, enlarged, sauce)
   drawGarnish(
     canvas,
     { ...dish, pieces: canvas.selectUndrawn(dish.pieces) },

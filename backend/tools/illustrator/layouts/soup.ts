@@ -12,24 +12,28 @@ import { drawDrizzle, drawGarnish, drawPureeGarnish, drawSpiceDust } from '../sc
 import { drawMixture } from '../scene/mixture.js'
 import {
   drawBowl,
+  type DrawingContext,
   drawLiquidFill,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { drawSimmeredPieces } from './parts/simmeredPieces.js'
 
 const MIN_PUREE_GRAMS = 70
 
-export function drawSoupLayout(stage: Stage, dish: Dish): Setting {
+export function drawSoupLayout(context: DrawingContext, dish: Dish): TableSetting {
   const filling = selectFilling(dish.pieces)
   const liquid = createBlend(dish.blended, filling)
   const isPuree =
     sumGrams(omitRoles(dish.blended, 'liquid', 'seasoning', 'citrus')) >= MIN_PUREE_GRAMS
   const hasFewPieces = sumGrams(filling) < 110
 
-  drawBowl(stage)
-  const canvas = drawLiquidFill(stage.canvas, liquid, isPuree ? 'smooth' : 'broth').rotateRandomly()
+  drawBowl(context)
+  const canvas = drawLiquidFill(
+    context.canvas,
+    liquid,
+    isPuree ? 'smooth' : 'broth',
+  ).rotateRandomly()
   if (isPuree && hasFewPieces) {
     const creams = selectRoles(dish.pieces, 'cream')
     const oils = dish.blended.filter(({ name }) => name.endsWith(' oil'))

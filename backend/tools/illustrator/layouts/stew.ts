@@ -6,11 +6,11 @@ import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import {
   drawBowl,
   drawCasserole,
+  type DrawingContext,
   drawLiquidFill,
   drawSkillet,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../scene/serveware.js'
 import { createBlendSides } from '../scene/sides.js'
 import { drawStarchHeap } from '../scene/starch.js'
@@ -23,7 +23,7 @@ const MIN_MASH_GRAMS = 25
 const MIN_HEAP_GRAMS = 18
 
 /** In a bowl with its grain or mash, or in the pot with any grain left for a side dish. */
-export function drawStewLayout(stage: Stage, dish: Dish): Setting {
+export function drawStewLayout(context: DrawingContext, dish: Dish): TableSetting {
   const heaps = selectRoles(dish.pieces, 'grain', 'noodle').filter(
     ({ name, grams }) => grams >= MIN_HEAP_GRAMS && !isInDishName(dish.title, name),
   )
@@ -35,14 +35,15 @@ export function drawStewLayout(stage: Stage, dish: Dish): Setting {
   )
   const filling = omitComponents(selectFilling(dish.pieces), heaps)
   const sauce = createBlend(omitComponents(dish.blended, mash.components), filling)
-  const isInPot = mash.grams === 0 && stage.canvas.random.getBoolean(heaps.length > 0 ? 0.25 : 0.45)
+  const isInPot =
+    mash.grams === 0 && context.canvas.random.getBoolean(heaps.length > 0 ? 0.25 : 0.45)
   const hasSide = !isInPot && (heaps.length > 0 || mash.grams > 0)
 
   const drawVessel = isInPot
-    ? stage.canvas.random.pickItem([drawCasserole, drawCasserole, drawSkillet])
+    ? context.canvas.random.pickItem([drawCasserole, drawCasserole, drawSkillet])
     : drawBowl
-  drawVessel(stage)
-  const canvas = drawLiquidFill(stage.canvas, sauce, 'sauce').rotateRandomly()
+  drawVessel(context)
+  const canvas = drawLiquidFill(context.canvas, sauce, 'sauce').rotateRandomly()
   drawSimmeredPieces(
     canvas,
     filling,
@@ -51,9 +52,9 @@ export function drawStewLayout(stage: Stage, dish: Dish): Setting {
     sauce.grams < MIN_SAUCE_GRAMS ? 1.7 : 1.1,
   )
   if (hasSide) {
-    const sideStage = { ...stage, canvas: canvas.moveTo({ y: -150 }) }
-    for (const heap of heaps) drawStarchHeap(sideStage.canvas, heap, heap.area * 1.15, 1.65)
-    for (const side of createBlendSides(mash)) side.draw(sideStage, createEllipse(140, 95))
+    const sideContext = { ...context, canvas: canvas.moveTo({ y: -150 }) }
+    for (const heap of heaps) drawStarchHeap(sideContext.canvas, heap, heap.area * 1.15, 1.65)
+    for (const side of createBlendSides(mash)) side.draw(sideContext, createEllipse(140, 95))
     drawCitrus(canvas.moveTo({ x: 170, y: -95, angle: -2 }), dish)
   }
   drawGarnish(

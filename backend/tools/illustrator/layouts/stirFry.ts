@@ -3,24 +3,30 @@ import { type Dish, omitComponents, selectFilling, selectRoles } from '../dish/D
 import { createEllipse } from '../math/regions.js'
 import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawBowl, drawSkillet, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  drawBowl,
+  type DrawingContext,
+  drawSkillet,
+  FOOD_RADIUS,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { drawGrainHeap } from '../scene/starch.js'
 import { chooseUtensil, drawTossedHeap } from './parts/tossedHeap.js'
 
 /** In the pan, or on a plate beside its rice. */
-export function drawStirFryLayout(stage: Stage, dish: Dish): Setting {
+export function drawStirFryLayout(context: DrawingContext, dish: Dish): TableSetting {
   const filling = selectFilling(dish.pieces)
   const grains = selectRoles(filling, 'grain')
   if (grains.length === 0) {
-    const isInPan = stage.canvas.random.getBoolean(0.6)
-    if (isInPan) drawSkillet(stage)
-    else drawBowl(stage)
-    drawTossedHeap(stage.canvas, dish, filling)
+    const isInPan = context.canvas.random.getBoolean(0.6)
+    if (isInPan) drawSkillet(context)
+    else drawBowl(context)
+    drawTossedHeap(context.canvas, dish, filling)
     return isInPan ? {} : { utensil: chooseUtensil(dish) }
   }
 
-  drawBowl(stage)
-  const canvas = stage.canvas.clipTo(createEllipse(FOOD_RADIUS + 20)).rotateRandomly()
+  drawBowl(context)
+  const canvas = context.canvas.clipTo(createEllipse(FOOD_RADIUS + 20)).rotateRandomly()
   for (const grain of grains) drawGrainHeap(canvas.moveTo({ y: -132 }), grain, grain.area, 1.6)
   const heapCanvas = canvas.moveTo({ y: 72 })
   drawMixture(heapCanvas, omitComponents(filling, grains), createEllipse(228, 165), {

@@ -15,10 +15,15 @@ import {
   type Point,
 } from '../math/regions.js'
 import { drawGarnish } from '../scene/garnish.js'
+import { drawLiquid } from '../scene/liquid.js'
 import { drawMixture } from '../scene/mixture.js'
-import { drawPlate, FOOD_RADIUS, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  type DrawingContext,
+  drawPlate,
+  FOOD_RADIUS,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { createShell } from '../shapes/bakes.js'
-import { createLiquid } from '../shapes/liquids.js'
 import { drawPattiesLayout } from './patties.js'
 import { drawWrapLayout, ROLLS_PATTERN } from './wrap.js'
 
@@ -74,10 +79,10 @@ function chooseShellForm(name: string): ShellForm {
 }
 
 /** The recipe's first ingredient is the shell. */
-export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
+export function drawStuffedLayout(context: DrawingContext, dish: Dish): TableSetting {
   const shell = dish.firstComponent
-  if (shell.role === 'flour') return drawPattiesLayout(stage, dish)
-  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(stage, dish)
+  if (shell.role === 'flour') return drawPattiesLayout(context, dish)
+  if (ROLLS_PATTERN.test(dish.title)) return drawWrapLayout(context, dish)
   const { outline, lobeDepth, positions } = chooseShellForm(shell.name)
   const palette = { ...shell.palette, skin: SHELL_SKINS[shell.name] ?? shell.palette.skin }
   const portion = divideDish(
@@ -92,9 +97,9 @@ export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
   )
   const cavity = createEllipse(outline.extentX - 22, outline.extentY - 22)
 
-  drawPlate(stage)
-  const plateCanvas = stage.canvas.moveTo({
-    angle: stage.canvas.random.pickItem([-0.6, 0.5, 1.1]),
+  drawPlate(context)
+  const plateCanvas = context.canvas.moveTo({
+    angle: context.canvas.random.pickItem([-0.6, 0.5, 1.1]),
     scale: 1.06,
   })
   drawMixture(
@@ -105,13 +110,7 @@ export function drawStuffedLayout(stage: Stage, dish: Dish): Setting {
   for (const position of positions) {
     const canvas = plateCanvas.moveTo({ ...position, angle: plateCanvas.random.getJitter(0.12) })
     canvas.place(createShell(palette, outline, lobeDepth, canvas.random), { depicts: [shell] })
-    canvas.place(
-      createLiquid(
-        { outline: cavity, color: binder.color, consistency: 'mash', heapHeight: 12 },
-        canvas.random,
-      ),
-      { depicts: binder.components },
-    )
+    drawLiquid(canvas, binder, { outline: cavity, consistency: 'mash', heapHeight: 12 })
     drawMixture(canvas, omitComponents(filling, salad), cavity, {
       sauce: binder,
       scale: 0.66,

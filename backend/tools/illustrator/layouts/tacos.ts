@@ -3,7 +3,7 @@ import { createEllipse, getPolarPoint } from '../math/regions.js'
 import { clamp, smoothStep, TAU } from '../math/scalar.js'
 import type { Transform } from '../scene/Canvas.js'
 import { drawCitrus } from '../scene/garnish.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import { createFlatbread } from '../shapes/breads.js'
 import { addRelief } from '../shapes/ovoids.js'
 import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
@@ -26,12 +26,12 @@ const TACO_TRANSFORMS: Readonly<Record<number, readonly Partial<Transform>[]>> =
 }
 
 /** As many open tacos as a serving has, with their sides curling upwards. */
-export function drawTacosLayout(stage: Stage, dish: Dish): Setting {
+export function drawTacosLayout(context: DrawingContext, dish: Dish): TableSetting {
   const base = findBreadBase(dish)
   const count = clamp(Math.round(base.unitCount), 1, 3)
-  const setting = drawPlateOrBoard(stage)
-  const plateCanvas = stage.canvas.moveTo({
-    angle: stage.canvas.random.pickItem([-1.1, 1.15, -0.6]),
+  const setting = drawPlateOrBoard(context)
+  const plateCanvas = context.canvas.moveTo({
+    angle: context.canvas.random.pickItem([-1.1, 1.15, -0.6]),
   })
   const canvases = (TACO_TRANSFORMS[count] ?? []).map((transform) => plateCanvas.moveTo(transform))
   for (const canvas of canvases) {

@@ -2,7 +2,7 @@ import type { Dish } from '../dish/Dish.js'
 import { createBox, createEllipse, getPolarPoint, type Point } from '../math/regions.js'
 import { clamp, TAU } from '../math/scalar.js'
 import { drawCitrus } from '../scene/garnish.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import { BREAD_SLICE_OUTLINE, createBreadSlice, createCracker } from '../shapes/breads.js'
 import { drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
@@ -16,16 +16,16 @@ const ROW_POSITIONS: Readonly<Record<number, readonly Point[]>> = {
 }
 
 /** As many slices or crackers as a serving has. */
-export function drawToastLayout(stage: Stage, dish: Dish): Setting {
+export function drawToastLayout(context: DrawingContext, dish: Dish): TableSetting {
   const base = findBreadBase(dish)
   const count = clamp(Math.round(base.unitCount), 1, 3)
   const isRound = base.form === 'roundCracker' || base.form === 'flatbread'
   const outline = isRound ? createEllipse(count === 1 ? 150 : 108) : BREAD_SLICE_OUTLINE
   const scale = count === 1 ? 1.3 : count === 3 && !isRound ? 0.74 : 1.04
 
-  const setting = drawPlateOrBoard(stage)
-  const plateCanvas = stage.canvas.moveTo({
-    angle: stage.canvas.random.pickItem([-0.45, 0.35, -0.9]),
+  const setting = drawPlateOrBoard(context)
+  const plateCanvas = context.canvas.moveTo({
+    angle: context.canvas.random.pickItem([-0.45, 0.35, -0.9]),
   })
   for (const position of ROW_POSITIONS[count] ?? []) {
     const canvas = plateCanvas.moveTo({

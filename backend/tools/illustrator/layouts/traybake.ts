@@ -12,13 +12,18 @@ import { createEllipse } from '../math/regions.js'
 import { drawCitrus, drawGarnish } from '../scene/garnish.js'
 import { drawMixture } from '../scene/mixture.js'
 import { drawPiece } from '../scene/scatter.js'
-import { drawBakingDish, drawLiquidFill, type Setting, type Stage } from '../scene/serveware.js'
+import {
+  drawBakingDish,
+  type DrawingContext,
+  drawLiquidFill,
+  type TableSetting,
+} from '../scene/serveware.js'
 import { applyWholeForm } from '../scene/sides.js'
 
 const MIN_SAUCE_GRAMS = 60
 const MIN_WHOLE_FOOTPRINT = 60
 
-export function drawTraybakeLayout(stage: Stage, dish: Dish): Setting {
+export function drawTraybakeLayout(context: DrawingContext, dish: Dish): TableSetting {
   const filling = selectFilling(dish.pieces)
   const wholePieces = selectRoles(filling, 'protein')
     .map(applyWholeForm)
@@ -29,10 +34,10 @@ export function drawTraybakeLayout(stage: Stage, dish: Dish): Setting {
   const sauce = createBlend(dish.blended)
   const isSauced = sumGrams(selectRoles(dish.blended, 'liquid')) >= MIN_SAUCE_GRAMS
 
-  const outline = drawBakingDish(stage)
+  const outline = drawBakingDish(context)
   const canvas = isSauced
-    ? drawLiquidFill(stage.canvas, sauce, 'sauce', outline)
-    : stage.canvas.clipTo(outline)
+    ? drawLiquidFill(context.canvas, sauce, 'sauce', outline)
+    : context.canvas.clipTo(outline)
   drawMixture(canvas, omitComponents(filling, wholePieces), outline, {
     sauce,
     coverage: isSauced ? 1.2 : 1.8,

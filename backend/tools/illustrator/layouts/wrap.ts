@@ -2,7 +2,7 @@ import { createBlend } from '../dish/blends.js'
 import { type Dish, omitComponents } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
 import { drawCitrus } from '../scene/garnish.js'
-import { drawPlateOrBoard, type Setting, type Stage } from '../scene/serveware.js'
+import { type DrawingContext, drawPlateOrBoard, type TableSetting } from '../scene/serveware.js'
 import { createFlatbread, createRoll, ROLL_LENGTH, ROLL_RADIUS } from '../shapes/breads.js'
 import { type BreadBase, drawBreadFilling, findBreadBase } from './parts/breadBase.js'
 
@@ -46,12 +46,12 @@ function findWrapper(dish: Dish): BreadBase {
 }
 
 /** Two halves of a wrap or four small rolls, cut on the slant so that the filling shows. */
-export function drawWrapLayout(stage: Stage, dish: Dish): Setting {
+export function drawWrapLayout(context: DrawingContext, dish: Dish): TableSetting {
   const base = findWrapper(dish)
   const transforms = ROLLS_PATTERN.test(dish.title) ? SMALL_ROLL_TRANSFORMS : WRAP_TRANSFORMS
-  const setting = drawPlateOrBoard(stage)
-  const plateCanvas = stage.canvas.moveTo({
-    angle: stage.canvas.random.pickItem([-0.6, -2.4, 0.5, -1]),
+  const setting = drawPlateOrBoard(context)
+  const plateCanvas = context.canvas.moveTo({
+    angle: context.canvas.random.pickItem([-0.6, -2.4, 0.5, -1]),
   })
   for (const transform of transforms) {
     const canvas = plateCanvas.moveTo(transform)

@@ -1,8 +1,8 @@
 import type { Dish } from '../dish/Dish.js'
-import type { Setting, Stage } from '../scene/serveware.js'
+import type { DrawingContext, TableSetting } from '../scene/serveware.js'
 import { drawBreakfastBowl } from './parts/breakfastBowl.js'
 
-export function drawYogurtBowlLayout(stage: Stage, dish: Dish): Setting {
+export function drawYogurtBowlLayout(context: DrawingContext, dish: Dish): TableSetting {
   const hasBlended = (pattern: RegExp) => dish.blended.some(({ name }) => pattern.test(name))
   const consistency = hasBlended(/oats|cottage/)
     ? 'oats'
@@ -10,7 +10,7 @@ export function drawYogurtBowlLayout(stage: Stage, dish: Dish): Setting {
       ? 'seeded'
       : 'whipped'
   return drawBreakfastBowl(
-    stage,
+    context,
     dish,
     dish.pieces.filter(({ role, grams }) => role === 'cream' && grams > 40),
     consistency,

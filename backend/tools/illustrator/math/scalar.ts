@@ -18,13 +18,13 @@ export function getLength(x: number, y: number): number {
 }
 
 /** Height of a unit hemisphere at `distance` from its centre. */
-export function getDome(distance: number): number {
+export function getDomeHeight(distance: number): number {
   return Math.sqrt(Math.max(0, 1 - distance * distance))
 }
 
 /** Rises from 0 at an outline to 1 at `radius` inside it, along a quarter circle. */
-export function getBevel(inset: number, radius: number): number {
-  return getDome(1 - Math.min(1, inset / radius))
+export function getBevelHeight(inset: number, radius: number): number {
+  return getDomeHeight(1 - Math.min(1, inset / radius))
 }
 
 /** Signed distance to the outline of a rounded box, positive inside. */

@@ -105,14 +105,14 @@ export function lightField(field: HeightField): Uint8Array {
     const slopeX = readChannel(field.slopesX, index)
     const slopeY = readChannel(field.slopesY, index)
     const normalZ = 1 / Math.sqrt(slopeX * slopeX + slopeY * slopeY + 1)
-    const facing =
+    const lightCosine =
       (LIGHT_DIRECTION.z - slopeX * LIGHT_DIRECTION.x - slopeY * LIGHT_DIRECTION.y) * normalZ
     const alignment = (HALF_VECTOR.z - slopeX * HALF_VECTOR.x - slopeY * HALF_VECTOR.y) * normalZ
     const visibility = 1 - readChannel(shadow, index)
     const openness = clamp(1 - readChannel(occlusion, index))
     const translucency = readChannel(field.translucencies, index)
 
-    const direct = 0.914 * Math.max(0, facing + 0.14) * visibility * (0.55 + 0.45 * openness)
+    const direct = 0.914 * Math.max(0, lightCosine + 0.14) * visibility * (0.55 + 0.45 * openness)
     const ambient = (0.42 - 0.095 * translucency) * openness * (0.72 + 0.28 * normalZ)
     const falloff = 1.07 - 0.07 * ((index % FIELD_WIDTH) / FIELD_WIDTH + index / SAMPLE_COUNT)
     const light = (direct + ambient) * (0.94 + 0.12 * translucency) * falloff

@@ -18,7 +18,7 @@ function selectUndrawnCitrus(canvas: Canvas, { pieces, blended }: Dish): Compone
 }
 
 /** Zooms in, and shifts the view so that the utensil stays in the frame. */
-function createCloseUp(scene: Canvas, napkinSide: NapkinSide): Canvas {
+function createZoomedCanvas(scene: Canvas, napkinSide: NapkinSide): Canvas {
   const zoom = scene.random.pickItem(ZOOM_LEVELS)
   return scene.moveTo({ x: -napkinSide * (zoom - 1) * 170, y: (zoom - 1) * 50, scale: zoom })
 }
@@ -47,12 +47,12 @@ export function composeScene(recipe: RecipeFile): Placement[] {
     const position = { angle: random.getJitter(0.12), scale: random.getNumber(1, 1.08) }
     scene.moveTo(position).append(dishCanvas)
   } else {
-    const closeUp = createCloseUp(scene, napkinSide)
+    const zoomedCanvas = createZoomedCanvas(scene, napkinSide)
     const utensilPosition = { x: napkinSide * 330, y: 62, angle: napkinSide * 0.06 }
-    if (utensil) closeUp.place(createUtensil(utensil, theme.metalColor), utensilPosition)
+    if (utensil) zoomedCanvas.place(createUtensil(utensil, theme.metalColor), utensilPosition)
     const [citrus] = selectUndrawnCitrus(dishCanvas, dish)
-    drawProps({ canvas: closeUp, theme }, dish, napkinSide, citrus)
-    closeUp.append(dishCanvas)
+    drawProps({ canvas: zoomedCanvas, theme }, dish, napkinSide, citrus)
+    zoomedCanvas.append(dishCanvas)
   }
   const corner = scene.moveTo({ x: -napkinSide * 320, y: -245, angle: -napkinSide * 0.6 })
   drawCitrus(corner, { ...dish, pieces: selectUndrawnCitrus(scene, dish) })

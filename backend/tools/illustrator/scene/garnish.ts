@@ -13,7 +13,7 @@ import { clamp, GOLDEN_ANGLE } from '../math/scalar.js'
 import { createDrizzle, createDust, createLiquid } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
 import { fitBatches } from './mixture.js'
-import { type Batch, createBatch, drawPiece, scatterBatches, type Spot } from './scatter.js'
+import { type Batch, type Circle, createBatch, drawPiece, scatterBatches } from './scatter.js'
 
 const MAX_TOPPING_COVERAGE = 0.16
 const TOPPING_FILL_FACTOR = 1.7
@@ -40,8 +40,8 @@ export function drawHerbs(
 ): void {
   const herbs = selectRoles(components, 'herb')
   for (const herb of herbs) {
-    const abundance = clamp(herb.grams / 4, 1, 2.4) / Math.sqrt(herbs.length)
-    const count = Math.max(1, Math.round((region.area / AREA_PER_HERB_SPRIG) * abundance))
+    const densityFactor = clamp(herb.grams / 4, 1, 2.4) / Math.sqrt(herbs.length)
+    const count = Math.max(1, Math.round((region.area / AREA_PER_HERB_SPRIG) * densityFactor))
     const chopped: Component = { ...herb, form: 'speck' }
     scatterBatches(
       canvas,
@@ -63,7 +63,7 @@ export function drawToppings(
   components: readonly Component[],
   region: Region,
   scale = 1,
-  occupied: readonly Spot[] = [],
+  occupied: readonly Circle[] = [],
 ): void {
   const toppings = selectRoles(components, 'topping')
   const factor = Math.min(
@@ -134,7 +134,7 @@ export function drawGarnish(
   dish: Dish,
   outline: Outline,
   scale = 1,
-  occupied: readonly Spot[] = [],
+  occupied: readonly Circle[] = [],
 ): void {
   drawCreams(canvas, dish.pieces, outline)
   drawToppings(canvas, dish.pieces, outline, scale, occupied)

@@ -7,11 +7,11 @@ import { createMound } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
 import {
   type Batch,
+  type Circle,
   createBatch,
   drawPiece,
   type PieceStyle,
   scatterBatches,
-  type Spot,
 } from './scatter.js'
 import { drawStarchHeap, SPREAD_FACTOR } from './starch.js'
 
@@ -171,13 +171,13 @@ function drawTopLayer(
   }
 }
 
-/** Tosses any components together, and returns the spots that garnish must leave free. */
+/** Tosses any components together, and returns the circles that garnish must leave free. */
 export function drawMixture(
   canvas: Canvas,
   components: readonly Component[],
   outline: Outline,
   style: MixtureStyle = {},
-): Spot[] {
+): Circle[] {
   const { coverage = DEFAULT_COVERAGE, scale = 1 } = style
   const heaps = selectRoles(components, 'grain', 'noodle')
   const leaves = components.filter(isRawLeaf)

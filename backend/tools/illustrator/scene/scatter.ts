@@ -30,7 +30,7 @@ export interface Batch {
   count: number
 }
 
-export interface Spot extends Point {
+export interface Circle extends Point {
   radius: number
 }
 
@@ -89,54 +89,57 @@ export function drawPiece(
   })
 }
 
-/** Best-candidate sampling: of several random points, the farthest from the occupied spots. */
-function findFreeSpot(
+/** Best-candidate sampling: of several random points, the farthest from the occupied circles. */
+function findFreeCircle(
   region: Region,
   radius: number,
-  occupied: readonly Spot[],
+  occupied: readonly Circle[],
   random: Random,
-): Spot {
+): Circle {
   const neighbors = occupied.slice(-REPELLING_PIECE_COUNT)
   const candidateCount = radius > 36 ? CANDIDATE_COUNT * 3 : CANDIDATE_COUNT
-  let best = { x: 0, y: 0 }
+  let bestPoint = { x: 0, y: 0 }
   let bestClearance = -Infinity
   for (let index = 0; index < candidateCount; index++) {
     const point = region.samplePoint(random, radius * 0.85)
     let clearance = Infinity
-    for (const spot of neighbors) {
-      clearance = Math.min(clearance, getLength(point.x - spot.x, point.y - spot.y) - spot.radius)
+    for (const circle of neighbors) {
+      clearance = Math.min(
+        clearance,
+        getLength(point.x - circle.x, point.y - circle.y) - circle.radius,
+      )
     }
     if (clearance > bestClearance) {
-      best = point
+      bestPoint = point
       bestClearance = clearance
     }
   }
-  return { ...best, radius }
+  return { ...bestPoint, radius }
 }
 
-/** Draws the batches in a shuffled order and returns the spots that are then occupied. */
+/** Draws the batches in a shuffled order and returns the circles that are then occupied. */
 export function scatterBatches(
   canvas: Canvas,
   batches: readonly Batch[],
   region: Region,
   style: PieceStyle = {},
-  occupied: readonly Spot[] = [],
-): Spot[] {
+  occupied: readonly Circle[] = [],
+): Circle[] {
   const { random } = canvas
-  const spots = [...occupied]
+  const circles = [...occupied]
   const queue = batches.flatMap(({ component, count }) => Array<Component>(count).fill(component))
   for (const component of random.shuffleItems(queue)) {
     const scale = (style.scale ?? 1) * random.getNumber(0.88, 1.12)
     const radius = getPieceForm(component.form).footprint * scale
     const isSpaced = radius >= MIN_SPACED_FOOTPRINT
-    const spot = isSpaced
-      ? findFreeSpot(region, radius, spots, random)
+    const circle = isSpaced
+      ? findFreeCircle(region, radius, circles, random)
       : { ...region.samplePoint(random, radius), radius }
-    if (isSpaced) spots.push(spot)
+    if (isSpaced) circles.push(circle)
     const sinkRatio = (style.sinkRatio ?? 0) * random.getNumber(0.5, 1.4)
-    drawPiece(canvas, component, { ...style, x: spot.x, y: spot.y, scale, sinkRatio })
+    drawPiece(canvas, component, { ...style, x: circle.x, y: circle.y, scale, sinkRatio })
   }
-  return spots
+  return circles
 }
 
 /** Lays pieces in an overlapping row along the x axis. */

@@ -2,10 +2,11 @@ import type { Blend } from '../dish/blends.js'
 import type { Dish } from '../dish/Dish.js'
 import { createBox, createEllipse, getPolarPoint, type Outline } from '../math/regions.js'
 import { getLength } from '../math/scalar.js'
-import { type Consistency, createLiquid } from '../shapes/liquids.js'
+import type { Consistency } from '../shapes/liquids.js'
 import type { Utensil } from '../shapes/tableware.js'
 import { createBoard, createHandle, createVessel, type Glaze } from '../shapes/vessels.js'
 import type { Canvas } from './Canvas.js'
+import { drawLiquid } from './liquid.js'
 import { CAST_IRON, type Theme } from './themes.js'
 
 const PLATE_RADIUS = 286
@@ -15,23 +16,23 @@ export const FOOD_RADIUS = 246
 export const LIQUID_ELEVATION = 40
 const WOOD_COLORS = [0xb98350, 0xd0a46c, 0x9c6a40] as const
 
-/** The surface on which a layout draws: a canvas with the table setting's colours. */
-export interface Stage {
+/** A canvas, and the theme that colours its tableware. */
+export interface DrawingContext {
   canvas: Canvas
   theme: Theme
 }
 
 /** What a layout needs from the table setting around it. */
-export interface Setting {
+export interface TableSetting {
   utensil?: Utensil
   /** The vessel fills the width of the image. */
   isWide?: boolean
 }
 
-export type Layout = (stage: Stage, dish: Dish) => Setting
+export type Layout = (context: DrawingContext, dish: Dish) => TableSetting
 
 function drawRoundVessel(
-  { canvas, theme }: Stage,
+  { canvas, theme }: DrawingContext,
   radius: number,
   depth: number,
   wallWidth: number,
@@ -49,15 +50,15 @@ function drawRoundVessel(
   )
 }
 
-export function drawPlate(stage: Stage, radius = PLATE_RADIUS): void {
-  drawRoundVessel(stage, radius, 18, Math.min(46, radius * 0.25))
+export function drawPlate(context: DrawingContext, radius = PLATE_RADIUS): void {
+  drawRoundVessel(context, radius, 18, Math.min(46, radius * 0.25))
 }
 
-export function drawBowl(stage: Stage, radius = PLATE_RADIUS - 4): void {
-  drawRoundVessel(stage, radius, Math.min(58, radius * 0.3), Math.min(58, radius * 0.3))
+export function drawBowl(context: DrawingContext, radius = PLATE_RADIUS - 4): void {
+  drawRoundVessel(context, radius, Math.min(58, radius * 0.3), Math.min(58, radius * 0.3))
 }
 
-export function drawSkillet({ canvas }: Stage): void {
+export function drawSkillet({ canvas }: DrawingContext): void {
   const angle = canvas.random.pickItem([-0.5, 0.45, Math.PI + 0.5, Math.PI - 0.45])
   const handle = createHandle(createBox(150, 29, 26), createEllipse(17, 10), CAST_IRON)
   canvas.place(handle, { ...getPolarPoint(angle, 400), angle, elevation: 48 })
@@ -74,7 +75,7 @@ function drawLoopHandles(canvas: Canvas, distance: number, glaze: Glaze): void {
 }
 
 /** A round pot with two handles. */
-export function drawCasserole({ canvas, theme }: Stage): void {
+export function drawCasserole({ canvas, theme }: DrawingContext): void {
   const glaze = canvas.random.pickItem([theme.glaze, CAST_IRON])
   drawLoopHandles(canvas.rotateRandomly(0.5), 278, glaze)
   canvas.place(createVessel({ outline: createEllipse(278), glaze, depth: 50, wallWidth: 28 }), {
@@ -84,7 +85,7 @@ export function drawCasserole({ canvas, theme }: Stage): void {
 
 /** Returns the area that food can cover. */
 export function drawBakingDish(
-  { canvas, theme }: Stage,
+  { canvas, theme }: DrawingContext,
   isOval = canvas.random.getBoolean(0.3),
 ): Outline {
   const createOutline = (inset: number) =>
@@ -99,7 +100,7 @@ export function drawBakingDish(
   return createOutline(29)
 }
 
-export function drawBoard({ canvas }: Stage): void {
+export function drawBoard({ canvas }: DrawingContext): void {
   const { random } = canvas
   canvas.place(createBoard(createBox(366, 262, 46), random.pickItem(WOOD_COLORS), random), {
     elevation: 8,
@@ -107,10 +108,10 @@ export function drawBoard({ canvas }: Stage): void {
 }
 
 /** A plate, or less often a round board with a handle, for food that is eaten by hand. */
-export function drawPlateOrBoard(stage: Stage): Setting {
-  const { canvas } = stage
+export function drawPlateOrBoard(context: DrawingContext): TableSetting {
+  const { canvas } = context
   if (canvas.random.getBoolean(0.68)) {
-    drawPlate(stage)
+    drawPlate(context)
     return { utensil: 'fork' }
   }
   const color = canvas.random.pickItem(WOOD_COLORS)
@@ -127,16 +128,16 @@ export function drawPlateOrBoard(stage: Stage): Setting {
 }
 
 /** A rectangular board or a plate, for a batch of small items. */
-export function drawTrayOrPlate(stage: Stage): Setting {
-  const isWide = stage.canvas.random.getBoolean(0.4)
-  if (isWide) drawBoard(stage)
-  else drawPlate(stage)
+export function drawTrayOrPlate(context: DrawingContext): TableSetting {
+  const isWide = context.canvas.random.getBoolean(0.4)
+  if (isWide) drawBoard(context)
+  else drawPlate(context)
   return { isWide }
 }
 
 /** A small bowl of sauce, standing on a plate or board. */
 export function drawRamekin(
-  { canvas, theme }: Stage,
+  { canvas, theme }: DrawingContext,
   sauce: Blend,
   radius: number,
   hasOil = false,
@@ -149,11 +150,7 @@ export function drawRamekin(
   })
   canvas.place(vessel, { elevation: 22 })
   const outline = createEllipse(radius - 15)
-  const liquid = createLiquid(
-    { outline, color: sauce.color, consistency: 'whipped', hasOil },
-    canvas.random,
-  )
-  canvas.place(liquid, { elevation: 54, depicts: sauce.components })
+  drawLiquid(canvas, sauce, { outline, consistency: 'whipped', hasOil, elevation: 54 })
 }
 
 /** Fills a vessel and returns a canvas clipped to the liquid. */
@@ -163,7 +160,6 @@ export function drawLiquidFill(
   consistency: Consistency,
   outline = createEllipse(FOOD_RADIUS + 3),
 ): Canvas {
-  const liquid = createLiquid({ outline, color: blend.color, consistency }, canvas.random)
-  canvas.place(liquid, { elevation: LIQUID_ELEVATION, depicts: blend.components })
+  drawLiquid(canvas, blend, { outline, consistency, elevation: LIQUID_ELEVATION })
   return canvas.clipTo(outline)
 }

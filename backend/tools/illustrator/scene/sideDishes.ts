@@ -2,7 +2,7 @@ import { createBlend } from '../dish/blends.js'
 import { type Dish, omitComponents, omitRoles, selectRoles, STARCH_ROLES } from '../dish/Dish.js'
 import { createEllipse } from '../math/regions.js'
 import type { Canvas } from './Canvas.js'
-import { drawPlate, drawRamekin, type Stage } from './serveware.js'
+import { type DrawingContext, drawPlate, drawRamekin } from './serveware.js'
 import { createMixedSide, createSingleSide, type Side } from './sides.js'
 import type { NapkinSide } from './table.js'
 
@@ -21,7 +21,7 @@ export function listSideDishes(dishCanvas: Canvas, dish: Dish): Side[] {
   const others = omitComponents(pieces, [...starches, ...creams])
   const sauce = createBlend([...creams, ...dishCanvas.selectUndrawn(dish.blended)])
   const hasSauce = creams.length > 0 || sauce.grams >= MIN_SIDE_DISH_GRAMS
-  const drawSauce = (stage: Stage) => drawRamekin(stage, sauce, SIDE_DISH_RADIUS * 0.8)
+  const drawSauce = (context: DrawingContext) => drawRamekin(context, sauce, SIDE_DISH_RADIUS * 0.8)
   return [
     ...starches.map((starch) => createSingleSide(starch)),
     ...(others.length > 0 ? [createMixedSide(others)] : []),
@@ -30,16 +30,16 @@ export function listSideDishes(dishCanvas: Canvas, dish: Dish): Side[] {
 }
 
 export function drawSideDishes(
-  stage: Stage,
+  context: DrawingContext,
   sideDishes: readonly Side[],
   napkinSide: NapkinSide,
 ): void {
   sideDishes.forEach((side, index) => {
     const y = sideDishes.length === 1 ? 150 : 170 - (index * 340) / (sideDishes.length - 1)
-    const canvas = stage.canvas.moveTo({ x: -napkinSide * 292, y, angle: -napkinSide * 2.1 })
-    drawPlate({ ...stage, canvas }, SIDE_DISH_RADIUS)
+    const canvas = context.canvas.moveTo({ x: -napkinSide * 292, y, angle: -napkinSide * 2.1 })
+    drawPlate({ ...context, canvas }, SIDE_DISH_RADIUS)
     side.draw(
-      { ...stage, canvas: canvas.moveTo({ scale: 0.9 }) },
+      { ...context, canvas: canvas.moveTo({ scale: 0.9 }) },
       createEllipse(SIDE_DISH_RADIUS - 20),
     )
   })

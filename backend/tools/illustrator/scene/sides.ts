@@ -12,11 +12,11 @@ import {
 import { createBox, createEllipse, createEllipseOfArea, type Outline } from '../math/regions.js'
 import { clamp, smoothStep, sumBy, TAU } from '../math/scalar.js'
 import { createBake } from '../shapes/bakes.js'
-import { createLiquid } from '../shapes/liquids.js'
 import type { Canvas } from './Canvas.js'
+import { drawLiquid } from './liquid.js'
 import { drawMixture } from './mixture.js'
 import { drawFan, drawPiece } from './scatter.js'
-import { drawRamekin, type Stage } from './serveware.js'
+import { type DrawingContext, drawRamekin } from './serveware.js'
 import { drawBreadPieces, drawStarchHeap } from './starch.js'
 
 /** Lighter vegetables are mixed together instead of getting a heap of their own. */
@@ -30,7 +30,7 @@ export interface Side {
   area: number
   /** Sides with a higher layer are drawn over their neighbours. */
   layer: number
-  draw(stage: Stage, outline: Outline): void
+  draw(context: DrawingContext, outline: Outline): void
 }
 
 /** An elliptical band, or part of one, along which sides are arranged. */
@@ -71,12 +71,12 @@ function drawSingleSide(
 }
 
 export function createSingleSide(component: Component, sauce?: Blend): Side {
-  const whole = applyWholeForm(component)
+  const wholeComponent = applyWholeForm(component)
   const isBed = ['grain', 'noodle', 'leaf', 'bread'].includes(component.role)
   return {
     area: Math.min(component.area, 60000),
     layer: isBed ? 0 : component.role === 'protein' || component.role === 'egg' ? 3 : 2,
-    draw: ({ canvas }, outline) => drawSingleSide(canvas, whole, outline, sauce),
+    draw: ({ canvas }, outline) => drawSingleSide(canvas, wholeComponent, outline, sauce),
   }
 }
 
@@ -91,13 +91,9 @@ export function createMixedSide(components: readonly Component[], sauce?: Blend)
 
 function createMashSide(blend: Blend): Side {
   const area = clamp(blend.grams * 220, 22000, 48000)
-  const draw = ({ canvas }: Stage) => {
+  const draw = ({ canvas }: DrawingContext) => {
     const outline = createEllipseOfArea(area, 1.4)
-    const shape = createLiquid(
-      { outline, color: blend.color, consistency: 'mash', heapHeight: 24 },
-      canvas.random,
-    )
-    canvas.place(shape, { depicts: blend.components })
+    drawLiquid(canvas, blend, { outline, consistency: 'mash', heapHeight: 24 })
   }
   return { area, layer: 0, draw }
 }
@@ -153,7 +149,7 @@ export function createBlendSides(blend: Blend): Side[] {
   return [
     isMash
       ? createMashSide(blend)
-      : { area: 14000, layer: 4, draw: (stage) => drawRamekin(stage, blend, 70) },
+      : { area: 14000, layer: 4, draw: (context) => drawRamekin(context, blend, 70) },
   ]
 }
 
@@ -167,10 +163,10 @@ export function groupSides(components: readonly Component[], sauce?: Blend): Sid
         getPieceForm(component.wholeForm).fan &&
         component.isInTitle),
   )
-  const rest = omitComponents(components, separate)
+  const remainingComponents = omitComponents(components, separate)
   const mixtures = [
-    rest.filter(({ isCooked }) => isCooked),
-    rest.filter(({ isCooked }) => !isCooked),
+    remainingComponents.filter(({ isCooked }) => isCooked),
+    remainingComponents.filter(({ isCooked }) => !isCooked),
   ]
   return [
     ...separate.map((component) => createSingleSide(component)),
@@ -183,8 +179,8 @@ export function groupSides(components: readonly Component[], sauce?: Blend): Sid
 }
 
 /** Shares the ring between the sides by their size. */
-export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): void {
-  const { canvas } = stage
+export function drawSides(context: DrawingContext, sides: readonly Side[], ring: Ring): void {
+  const { canvas } = context
   const getShare = (side: Side) => Math.sqrt(Math.max(side.area, 6000))
   const anglePerShare = (ring.toAngle - ring.fromAngle) / sumBy(sides, getShare)
   const ordered = canvas.random.shuffleItems(sides)
@@ -204,13 +200,13 @@ export function drawSides(stage: Stage, sides: readonly Side[], ring: Ring): voi
     const extentY = clamp(Math.sqrt(side.area / 2), 58, ring.halfWidth)
     const extentX = clamp((side.area * 2.1) / Math.PI / extentY, 52, Math.max(52, maxLength))
     // A long heap is straight, so it moves inwards to keep its ends inside the ring.
-    const pull = 1 - 0.2 * smoothStep(110, 200, extentX)
+    const radiusScale = 1 - 0.2 * smoothStep(110, 200, extentX)
     const position = {
-      x: Math.cos(angle) * ring.radiusX * pull,
-      y: Math.sin(angle) * ring.radiusY * pull,
+      x: Math.cos(angle) * ring.radiusX * radiusScale,
+      y: Math.sin(angle) * ring.radiusY * radiusScale,
       angle: angle + Math.PI / 2,
     }
-    side.draw({ ...stage, canvas: canvas.moveTo(position) }, createEllipse(extentX, extentY))
+    side.draw({ ...context, canvas: canvas.moveTo(position) }, createEllipse(extentX, extentY))
   }
 }
 
@@ -232,14 +228,14 @@ export const FULL_RING: Ring = {
 
 /** Draws the sides on the far half of a plate, and returns the canvas for the centrepiece. */
 export function drawSidesBehind(
-  stage: Stage,
+  context: DrawingContext,
   sides: readonly Side[],
   centrepieceOffset = 72,
 ): Canvas {
-  const canvas = stage.canvas.moveTo({
-    angle: stage.canvas.random.pickItem([-0.9, -0.45, 0.4, 0.85]),
+  const canvas = context.canvas.moveTo({
+    angle: context.canvas.random.pickItem([-0.9, -0.45, 0.4, 0.85]),
   })
-  drawSides({ ...stage, canvas }, sides, FAR_SIDE_RING)
+  drawSides({ ...context, canvas }, sides, FAR_SIDE_RING)
   return sides.length > 0
     ? canvas.moveTo({ y: centrepieceOffset, scale: 1.06 })
     : canvas.moveTo({ scale: 1.15 })

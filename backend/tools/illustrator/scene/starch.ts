@@ -31,9 +31,9 @@ export function drawGrainHeap(
     : grain.palette.accent
   canvas.place(createMound(underlayColor, outline, GRAIN_MOUND_HEIGHT), { depicts: [grain] })
   const count = Math.round((area * GRAIN_LAYER_COUNT) / getPieceArea(grain))
-  const strayCount = Math.round(count * 0.04)
-  const strayOutline = createEllipse(outline.extentX + 16, outline.extentY + 16)
-  scatterBatches(canvas, [{ component: grain, count: strayCount }], strayOutline, {
+  const outlierCount = Math.round(count * 0.04)
+  const outlierOutline = createEllipse(outline.extentX + 16, outline.extentY + 16)
+  scatterBatches(canvas, [{ component: grain, count: outlierCount }], outlierOutline, {
     sauce: style.sauce,
   })
   scatterBatches(canvas, [{ component: grain, count }], outline, { sauce: style.sauce })

@@ -4,7 +4,7 @@ import { createEllipse } from '../math/regions.js'
 import { clamp } from '../math/scalar.js'
 import { createNapkin, createTable } from '../shapes/tableware.js'
 import { getPieceArea, scatterBatches } from './scatter.js'
-import { drawBowl, type Stage } from './serveware.js'
+import { drawBowl, type DrawingContext } from './serveware.js'
 
 const PROP_BOWL_RADIUS = 84
 const PROP_FORMS: readonly FormName[] = [
@@ -27,7 +27,7 @@ const PROP_FORMS: readonly FormName[] = [
 /** The sign of x on the side with the napkin and utensil. Props and side dishes go opposite. */
 export type NapkinSide = -1 | 1
 
-export function drawTable({ canvas, theme }: Stage, napkinSide: NapkinSide): void {
+export function drawTable({ canvas, theme }: DrawingContext, napkinSide: NapkinSide): void {
   const { random } = canvas
   const finish = random.pickItem(['plaster', 'plaster', 'planks', 'tiles'] as const)
   canvas.place(createTable(theme.tableColor, finish), {
@@ -46,12 +46,12 @@ export function drawTable({ canvas, theme }: Stage, napkinSide: NapkinSide): voi
 
 /** A small bowl of one of the dish's ingredients in one corner, and loose garnish in the other. */
 export function drawProps(
-  stage: Stage,
+  context: DrawingContext,
   dish: Dish,
   napkinSide: NapkinSide,
   undrawnCitrus?: Component,
 ): void {
-  const { random } = stage.canvas
+  const { random } = context.canvas
   const bowlY = random.pickItem([-232, -232, 232])
   const candidates = [...dish.pieces, ...dish.blended]
   const [prop] = random.shuffleItems(
@@ -60,8 +60,8 @@ export function drawProps(
     ),
   )
   if (prop) {
-    const canvas = stage.canvas.moveTo({ x: -napkinSide * 330, y: bowlY })
-    drawBowl({ ...stage, canvas }, PROP_BOWL_RADIUS)
+    const canvas = context.canvas.moveTo({ x: -napkinSide * 330, y: bowlY })
+    drawBowl({ ...context, canvas }, PROP_BOWL_RADIUS)
     const count = Math.round(clamp(15000 / getPieceArea(prop), 5, 70))
     scatterBatches(
       canvas,
@@ -70,9 +70,9 @@ export function drawProps(
       { scale: 0.92 },
     )
   }
-  const corner = stage.canvas.moveTo({ x: -napkinSide * 305, y: -bowlY * 0.95 })
-  const loose = undrawnCitrus ?? selectRoles(candidates, 'herb')[0] ?? prop
-  if (!loose) return
-  const batch = { component: loose, count: loose.role === 'citrus' ? 1 : 3 }
+  const corner = context.canvas.moveTo({ x: -napkinSide * 305, y: -bowlY * 0.95 })
+  const scatteredGarnish = undrawnCitrus ?? selectRoles(candidates, 'herb')[0] ?? prop
+  if (!scatteredGarnish) return
+  const batch = { component: scatteredGarnish, count: scatteredGarnish.role === 'citrus' ? 1 : 3 }
   scatterBatches(corner, [batch], createEllipse(52), { scale: 1.1 })
 }

@@ -2,7 +2,7 @@ import { type Color, deepenColor, getLuma, mixColors } from '../math/color.js'
 import { sampleFractal, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
 import { createBox, type Outline } from '../math/regions.js'
-import { getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { getBevelHeight, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BROWN_CRUST, CHAR, GOLDEN_CRUST, type Palette } from './palette.js'
 
@@ -68,7 +68,7 @@ export function createBake(options: BakeOptions, random: Random): Shape {
       material.mixColor(searColor, smoothStep(0.6, 1.25, heat) * browning * 0.85)
       return (
         3 +
-        thickness * getBevel(inset, bevel) +
+        thickness * getBevelHeight(inset, bevel) +
         patch * (1.5 + roughness * 3.5) +
         grain * (0.25 + roughness * 2.2)
       )
@@ -115,7 +115,7 @@ export function createShell(
       material.mixColor(color, flesh)
       material.mixColor(accent, flesh * (0.4 + noise))
       material.mixColor(CHAR, smoothStep(0.2, 0.8, noise) * smoothStep(26, 10, inset) * 0.55)
-      return 4 + 38 * getBevel(inset, 16) - smoothStep(24, 44, inset) * 12 + noise * 2
+      return 4 + 38 * getBevelHeight(inset, 16) - smoothStep(24, 44, inset) * 12 + noise * 2
     },
   }
 }
@@ -157,7 +157,7 @@ export function createMelt({ color }: Palette, random: Random): Shape {
       material.mixColor(GOLDEN_CRUST, smoothStep(0, 0.6, blister) * 0.75)
       material.mixColor(BROWN_CRUST, smoothStep(0.45, 0.8, blister) * 0.7)
       material.alpha = smoothStep(1, 0.8, distance)
-      return 4 * getDome(distance) + blister + 1
+      return 4 * getDomeHeight(distance) + blister + 1
     },
   }
 }

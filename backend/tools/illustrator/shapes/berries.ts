@@ -1,6 +1,6 @@
 import { sampleCells, sampleFractal, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { clamp, getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { clamp, getBevelHeight, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { addRelief, createOvoid } from './ovoids.js'
 import type { Palette } from './palette.js'
@@ -43,7 +43,7 @@ export function createDrupeletBerry({ color, accent, skin }: Palette, random: Ra
       material.setSurface(color, 0.65)
       material.mixColor(accent, tint)
       material.mixColor(skin, smoothStep(0.4, 0.8, cell) * 0.7)
-      return 20 * getDome(distance) + getDome(cell / 0.75) * 4.5
+      return 20 * getDomeHeight(distance) + getDomeHeight(cell / 0.75) * 4.5
     },
   }
 }
@@ -66,7 +66,7 @@ export function createTaperedHalf({ color, accent, skin }: Palette, random: Rand
       material.mixColor(STRAWBERRY_CORE, fibre * 0.5 + smoothStep(0.72, 0.3, core) * 0.6)
       material.mixColor(accent, smoothStep(0.3, 0.05, core) * 0.7)
       material.mixColor(skin, smoothStep(0.84, 0.92, distance))
-      return 1 + 14 * getBevel((1 - distance) * radius, 5) + ray * 0.3
+      return 1 + 14 * getBevelHeight((1 - distance) * radius, 5) + ray * 0.3
     },
   }
 }

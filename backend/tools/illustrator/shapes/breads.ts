@@ -1,7 +1,7 @@
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
 import { createBox, type Outline } from '../math/regions.js'
-import { getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { getBevelHeight, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import type { Material } from '../render/Material.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import type { Palette } from './palette.js'
@@ -27,7 +27,7 @@ export function createBreadSlice({ color, accent, skin }: Palette, random: Rando
       material.mixColor(accent, smoothStep(34, 4, inset) * 0.7 + noise * 0.4 + grain * 0.2)
       material.mixColor(PORE, pore * 0.5)
       material.mixColor(skin, smoothStep(11, 6, inset + grain * 3) * 0.9)
-      return 22 * getBevel(inset, 8) + grain * 0.7 - pore * 2.2 + noise * 3
+      return 22 * getBevelHeight(inset, 8) + grain * 0.7 - pore * 2.2 + noise * 3
     },
   }
 }
@@ -66,7 +66,7 @@ export function createFlatbread(
       if (inset < 0) return OUTSIDE
       return (
         4 +
-        thickness * getBevel(inset, thickness) +
+        thickness * getBevelHeight(inset, thickness) +
         warp * 3 +
         sampleBlisters(x + offset, y, material, palette)
       )
@@ -98,13 +98,13 @@ export function createRoll(palette: Palette, random: Random): Shape {
     sample(x, y, material) {
       const wrinkle = sampleNoise(x * 0.012 + offset, y * 0.05)
       const across =
-        y / (ROLL_RADIUS * getBevel(x + ROLL_LENGTH, 44) * (0.95 + x * 0.0004) + wrinkle * 2)
+        y / (ROLL_RADIUS * getBevelHeight(x + ROLL_LENGTH, 44) * (0.95 + x * 0.0004) + wrinkle * 2)
       if (!(Math.abs(across) < 1) || x > ROLL_LENGTH - 50) return OUTSIDE
       const overlap = smoothStep(0, 2, y - x * 0.45 - 22 + wrinkle * 5)
       const relief = sampleBlisters(x + offset, y, material, palette)
       return (
         4 +
-        52 * getDome(across) * getBevel(x + ROLL_LENGTH, 44) +
+        52 * getDomeHeight(across) * getBevelHeight(x + ROLL_LENGTH, 44) +
         overlap * 4 +
         wrinkle * 2 +
         relief
@@ -126,7 +126,7 @@ export function createCracker({ color, accent }: Palette, outline: Outline, rand
         smoothStep(0.75, 0.95, Math.cos(x * 0.17) * Math.cos(y * 0.17)) * smoothStep(6, 12, inset)
       material.setSurface(color, 0.12)
       material.mixColor(accent, 0.25 + grain * 0.6 + dimple * 0.6 + smoothStep(10, 0, inset) * 0.4)
-      return 9 * getBevel(inset, 4) + grain * 0.7 - dimple * 2 + 2
+      return 9 * getBevelHeight(inset, 4) + grain * 0.7 - dimple * 2 + 2
     },
   }
 }
@@ -147,7 +147,7 @@ export function createBunTop({ accent, skin }: Palette, random: Random): Shape {
       material.setSurface(accent, 0.5)
       material.mixColor(skin, (1 - distance * distance) * 0.5 + noise * 0.15)
       material.mixColor(SESAME_SEED, seed)
-      return 52 * getDome(distance) + seed * 1.5 + noise * 2
+      return 52 * getDomeHeight(distance) + seed * 1.5 + noise * 2
     },
   }
 }

@@ -1,6 +1,12 @@
 import { sampleFractal, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getDome, getLength, smoothStep } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getBoxInset,
+  getDomeHeight,
+  getLength,
+  smoothStep,
+} from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BROWN_CRUST, type Palette } from './palette.js'
 
@@ -52,7 +58,7 @@ export function createCube(options: CubeOptions, random: Random): Shape {
         material.mixColor(skin, smoothStep(-width * 0.55, -width * 0.75, y))
       }
       return (
-        width * (0.35 * getBevel(inset, 4) + 0.65 * topFace) +
+        width * (0.35 * getBevelHeight(inset, 4) + 0.65 * topFace) +
         (noise * 0.9 + grain * 0.25) * roughness
       )
     },
@@ -87,7 +93,7 @@ export function createChunk(
       material.setSurface(color, 0.62)
       material.mixColor(accent, 0.2 + searing * 0.35 + noise * 0.6 + fibre * 0.25)
       material.mixColor(skin, crust * searing * 0.85)
-      return width * 0.8 * getBevel(inset, width * 0.55) + noise * 4 + fibre * 1.1
+      return width * 0.8 * getBevelHeight(inset, width * 0.55) + noise * 4 + fibre * 1.1
     },
   }
 }
@@ -108,7 +114,7 @@ export function createCurd(
       if (distance > 1) return OUTSIDE
       material.setSurface(color, gloss)
       material.mixColor(accent, tint + noise * 0.6)
-      return radius * (0.55 * getDome(distance) - noise * 0.16) + 2
+      return radius * (0.55 * getDomeHeight(distance) - noise * 0.16) + 2
     },
   }
 }
@@ -128,7 +134,7 @@ export function createFlake({ color, accent, skin }: Palette, random: Random): S
       material.setSurface(color, 0.6)
       material.mixColor(accent, layer * 0.7 + noise * 0.3)
       material.mixColor(skin, smoothStep(0.2, 0.8, noise) * 0.35)
-      return 13 * getBevel(inset, 7) + layer * 2.4 + noise * 2
+      return 13 * getBevelHeight(inset, 7) + layer * 2.4 + noise * 2
     },
   }
 }

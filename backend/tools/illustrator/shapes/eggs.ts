@@ -1,6 +1,6 @@
 import { sampleFractal, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { getBevelHeight, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BLACK_PEPPER, GOLDEN_CRUST, type Palette } from './palette.js'
 
@@ -26,7 +26,7 @@ export function createBoiledEggHalf(_palette: Palette, random: Random): Shape {
       material.mixColor(SET_YOLK, yolk)
       material.mixColor(YOLK_SHADE, smoothStep(0.85, 0.3, yolkDistance + grain * 0.2) * 0.85)
       material.mixColor(BLACK_PEPPER, sampleSpecks(x * 0.36 + offset, y * 0.36, 0.9))
-      return 22 * getBevel((1 - distance) * radius, 6) + yolk * (grain * 0.5 - 1.2)
+      return 22 * getBevelHeight((1 - distance) * radius, 6) + yolk * (grain * 0.5 - 1.2)
     },
   }
 }
@@ -45,7 +45,7 @@ export function createWholeEgg(method: 'fried' | 'poached' | 'baked', random: Ra
       if (distance > 1) return OUTSIDE
       const grain = sampleFractal(x * 0.15 + offset, y * 0.15)
       const yolkDistance = getLength(x + 5, y) / (radius * 0.42) + noise * 0.04
-      const whiteHeight = 4 + thickness * getDome(distance) + noise * 4 + grain * 0.2
+      const whiteHeight = 4 + thickness * getDomeHeight(distance) + noise * 4 + grain * 0.2
       if (yolkDistance < 1) {
         material.setSurface(RUNNY_YOLK, 1)
         material.mixColor(YOLK_SHADE, yolkDistance ** 3 * 0.7)

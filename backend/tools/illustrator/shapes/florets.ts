@@ -1,7 +1,14 @@
 import { sampleCells, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
 import { getPolarPoint } from '../math/regions.js'
-import { getBevel, getDome, getLength, GOLDEN_ANGLE, smoothStep, TAU } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getDomeHeight,
+  getLength,
+  GOLDEN_ANGLE,
+  smoothStep,
+  TAU,
+} from '../math/scalar.js'
 import type { Material } from '../render/Material.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import type { Palette } from './palette.js'
@@ -30,7 +37,7 @@ function sampleStem(x: number, y: number, material: Material, { accent, skin }: 
   const rib = Math.cos((y / halfWidth) * 7) * smoothStep(-FLORET_RADIUS, -FLORET_RADIUS * 0.4, x)
   material.setSurface(skin, 0.55)
   material.mixColor(accent, 0.2 - rib * 0.3)
-  return 3 + getDome(y / halfWidth) * 9 * getBevel(endInset, 3) + rib * 1.2
+  return 3 + getDomeHeight(y / halfWidth) * 9 * getBevelHeight(endInset, 3) + rib * 1.2
 }
 
 /** Broccoli or cauliflower. The stem takes the skin colour. */
@@ -47,7 +54,7 @@ export function createFloret(palette: Palette, random: Random): Shape {
       for (const bud of buds) {
         const distance = getLength(x - bud.x, y - bud.y) / bud.radius + roughness
         if (distance >= 1) continue
-        const dome = getDome(distance)
+        const dome = getDomeHeight(distance)
         const budHeight = bud.elevation + dome * bud.radius * 0.8
         if (budHeight > height) {
           height = budHeight

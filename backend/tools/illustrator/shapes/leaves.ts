@@ -1,7 +1,7 @@
 import { deepenColor } from '../math/color.js'
 import { sampleFractal, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getDome, getLength, smoothStep } from '../math/scalar.js'
+import { getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import type { Palette } from './palette.js'
 
@@ -79,7 +79,7 @@ export function createWiltedLeaf({ color, accent }: Palette, random: Random): Sh
       const fold = 1 - Math.abs(sampleNoise(x * 0.035 + offset, y * 0.17 + noise * 0.8))
       material.setSurface(darkColor, 0.72)
       material.mixColor(accent, fold * fold * 0.5 + noise * 0.15)
-      return 2 + 6 * getDome(distance) + fold * 5
+      return 2 + 6 * getDomeHeight(distance) + fold * 5
     },
   }
 }
@@ -126,7 +126,7 @@ export function createFrond({ color, accent }: Palette, random: Random): Shape {
       const y = straightY - bend * x * x
       const distance = Math.abs(y)
       const needlePhase = ((x - distance * 1.1 + (y > 0 ? 104 : 100)) / 9) % 1
-      const isNeedle = needlePhase < 0.42 && distance < 15 * getDome(x / length - 0.1)
+      const isNeedle = needlePhase < 0.42 && distance < 15 * getDomeHeight(x / length - 0.1)
       if (!isNeedle && distance > 1.1) return OUTSIDE
       material.setSurface(color, 0.35)
       material.mixColor(accent, distance / 15)

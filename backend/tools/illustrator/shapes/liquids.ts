@@ -2,7 +2,7 @@ import { type Color, deepenColor } from '../math/color.js'
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
 import type { Outline } from '../math/regions.js'
-import { clamp, getDome, getLength, smoothStep, TAU } from '../math/scalar.js'
+import { clamp, getDomeHeight, getLength, smoothStep, TAU } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BLACK_PEPPER } from './palette.js'
 
@@ -29,7 +29,7 @@ const TEXTURES: Readonly<Record<Consistency, Texture>> = {
 }
 const CHIA_SEED = 0x4a4038
 
-interface LiquidOptions {
+export interface LiquidOptions {
   outline: Outline
   color: Color
   consistency: Consistency
@@ -104,7 +104,7 @@ export function createLiquid(options: LiquidOptions, random: Random): Shape {
         material.mixColor(OLIVE_OIL, oil * 0.8)
         material.gloss += oil * (1 - gloss)
       }
-      if (heapHeight) return height - 5 + heapHeight * getDome(distance)
+      if (heapHeight) return height - 5 + heapHeight * getDomeHeight(distance)
       material.alpha = smoothStep(1, 0.985, distance)
       return height
     },
@@ -149,7 +149,7 @@ export function createDrizzle(
       if (!(distance < halfWidth)) return OUTSIDE
       material.setSurface(color, 0.8)
       material.alpha = smoothStep(1, 0.6, distance / halfWidth) * 0.95
-      return 2.5 * getDome(distance / halfWidth)
+      return 2.5 * getDomeHeight(distance / halfWidth)
     },
   }
 }

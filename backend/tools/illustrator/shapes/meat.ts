@@ -1,6 +1,12 @@
 import { sampleFractal, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getDome, getLength, smoothStep } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getBoxInset,
+  getDomeHeight,
+  getLength,
+  smoothStep,
+} from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { CHAR, DRIED_HERB, type Palette } from './palette.js'
 
@@ -32,7 +38,7 @@ export function createMeatSlice({ color, accent, skin }: Palette, random: Random
       )
       material.mixColor(DRIED_HERB, crust * sampleSpecks(x * 0.35 + offset, y * 0.35, 0.72))
       return (
-        20 * getBevel(inset, 7) -
+        20 * getBevelHeight(inset, 7) -
         Math.max(0, x) * 0.35 +
         fibre * 0.55 * (1 - crust) +
         grain * crust * 0.8
@@ -80,7 +86,7 @@ export function createCutlet(
       )
       material.mixColor(CHAR, mark * 0.75)
       material.mixColor(DRIED_HERB, sampleSpecks(x * 0.3 + offset, y * 0.3, 0.76))
-      return 30 * getBevel(inset, 28) + noise * 5 + grain * 1.2 - mark * 1.5
+      return 30 * getBevelHeight(inset, 28) + noise * 5 + grain * 1.2 - mark * 1.5
     },
   }
 }
@@ -95,15 +101,15 @@ export function createDrumstick({ color, accent, skin }: Palette, random: Random
       const knuckle = smoothStep(80, 96, x) * 7
       const halfWidth =
         (11 + 37 * smoothStep(62, -35, x) + knuckle) *
-          getBevel(x + 110, 52) *
-          getBevel(110 - x, 9) +
+          getBevelHeight(x + 110, 52) *
+          getBevelHeight(110 - x, 9) +
         grain * 2
       if (!(Math.abs(y) < halfWidth)) return OUTSIDE
       material.setSurface(accent, 0.75)
       material.mixColor(color, -grain * 0.4)
       material.mixColor(skin, 0.3 + sampleFractal(x * 0.035, y * 0.035 + offset) + grain * 0.4)
       material.mixColor(BONE, smoothStep(58, 68, x + grain * 8) * 0.8)
-      return halfWidth * 0.8 * getDome(y / halfWidth) + grain * 1.4 + 2
+      return halfWidth * 0.8 * getDomeHeight(y / halfWidth) + grain * 1.4 + 2
     },
   }
 }

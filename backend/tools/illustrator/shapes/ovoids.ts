@@ -1,6 +1,6 @@
 import { sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { clamp, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { clamp, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import type { Material } from '../render/Material.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import type { Palette } from './palette.js'
@@ -35,7 +35,8 @@ export function createOvoid(options: OvoidOptions, random: Random): Shape {
       material.setSurface(color, gloss)
       material.mixColor(accent, tint + noise * 0.4)
       return (
-        thickness * getDome(distance) + sampleNoise(x * 0.35 + offset, y * 0.35) * roughness * 3
+        thickness * getDomeHeight(distance) +
+        sampleNoise(x * 0.35 + offset, y * 0.35) * roughness * 3
       )
     },
   }
@@ -88,7 +89,7 @@ export function createLobedNut(palette: Palette, random: Random): Shape {
   )
   return addRelief(ovoid, (x, y, material) => {
     const phase =
-      (y / 18 / (getDome(x / 38) + 0.01)) * 4.6 + sampleNoise(x * 0.16 + offset, y * 0.1)
+      (y / 18 / (getDomeHeight(x / 38) + 0.01)) * 4.6 + sampleNoise(x * 0.16 + offset, y * 0.1)
     const ridge = Math.abs(Math.cos(phase))
     material.mixColor(palette.skin, smoothStep(0.45, 0, ridge) * 0.7)
     return Math.sqrt(ridge) * 4.5

@@ -1,7 +1,7 @@
 import type { Color } from '../math/color.js'
 import { sampleFractal } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getDome, getLength, smoothStep, TAU } from '../math/scalar.js'
+import { getBevelHeight, getDomeHeight, getLength, smoothStep, TAU } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { GOLDEN_CRUST, type Palette } from './palette.js'
 
@@ -12,7 +12,7 @@ export function createPenne({ color, accent }: Palette, random: Random): Shape {
     extentY: 13,
     sample(x, y, material) {
       const along = x + y * 0.9
-      const section = getDome(y / 13)
+      const section = getDomeHeight(y / 13)
       if (Math.abs(along) > 32 + section * 5) return OUTSIDE
       const opening = smoothStep(1, 0.7, getLength((along - 29) / 6, y / 10))
       const ridge = Math.cos(y * 1.5)
@@ -30,11 +30,11 @@ export function createFusilli({ color, accent }: Palette, random: Random): Shape
     extentY: 16,
     sample(x, y, material) {
       const blade = Math.abs(Math.sin((x + y * 0.7) * 0.2 + phaseOffset))
-      const across = y / ((9 + blade * 6.5) * getBevel(40 - Math.abs(x), 8))
+      const across = y / ((9 + blade * 6.5) * getBevelHeight(40 - Math.abs(x), 8))
       if (!(Math.abs(across) < 1)) return OUTSIDE
       material.setSurface(color, 0.55)
       material.mixColor(accent, 0.9 - blade)
-      return 3 + getDome(across) * (7 + blade * blade * 7)
+      return 3 + getDomeHeight(across) * (7 + blade * blade * 7)
     },
   }
 }
@@ -53,13 +53,13 @@ export function createDumpling(color: Color, isFried: boolean, random: Random): 
       const inset = Math.min(edgeInset, y - (x * x) / 700 + 6)
       if (inset < 0) return OUTSIDE
       const noise = sampleFractal(x * 0.04 + offset, y * 0.04)
-      const bulge = getBevel(Math.max(0, edgeInset - 14), 30)
+      const bulge = getBevelHeight(Math.max(0, edgeInset - 14), 30)
       material.setSurface(color, 0.62)
       material.mixColor(
         GOLDEN_CRUST,
         smoothStep(-0.3, 0.6, noise) * bulge * (isFried ? 0.85 : 0.15),
       )
-      return (8 + 22 * bulge) * getBevel(inset, 9) + pleat * 2.2 * (1 - bulge) + noise * 2
+      return (8 + 22 * bulge) * getBevelHeight(inset, 9) + pleat * 2.2 * (1 - bulge) + noise * 2
     },
   }
 }

@@ -1,6 +1,13 @@
 import { sampleFractal, sampleNoise, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getDome, getLength, smoothStep, TAU } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getBoxInset,
+  getDomeHeight,
+  getLength,
+  smoothStep,
+  TAU,
+} from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { BLACK_PEPPER, BROWN_CRUST, CHAR, GOLDEN_CRUST, type Palette } from './palette.js'
 
@@ -47,7 +54,7 @@ export function createFillet({ color, accent, skin }: Palette, random: Random): 
       )
       material.mixColor(BLACK_PEPPER, sampleSpecks(x * 0.42 + offset, y * 0.42, 0.84))
       return (
-        34 * getBevel(inset, 15) +
+        34 * getBevelHeight(inset, 15) +
         noise * 3 +
         grain * 0.7 -
         gap * (1.2 + noise * 1.5) +
@@ -67,7 +74,7 @@ export function createSkinOnFillet({ color }: Palette, random: Random): Shape {
     sample(x, y, material) {
       const noise = sampleFractal(x * 0.04 + offset, y * 0.04)
       const halfWidth =
-        (14 + 36 * smoothStep(length * 1.1, -30, x)) * getBevel(x + length, 40) + noise * 2
+        (14 + 36 * smoothStep(length * 1.1, -30, x)) * getBevelHeight(x + length, 40) + noise * 2
       const across = y / halfWidth
       if (!(Math.abs(across) < 1)) return OUTSIDE
       const stripe =
@@ -81,7 +88,9 @@ export function createSkinOnFillet({ color }: Palette, random: Random): Shape {
       material.mixColor(GOLDEN_CRUST, smoothStep(-0.3, 0.6, noise) * 0.65)
       material.mixColor(CHAR, smoothStep(0.35, 0.8, noise) * 0.6)
       material.mixColor(color, Math.max(slash, smoothStep(0.8, 0.95, across)))
-      return 3 + 20 * getDome(across) * getBevel(length - x, 8) + noise * 1.5 - slash * 3
+      return (
+        3 + 20 * getDomeHeight(across) * getBevelHeight(length - x, 8) + noise * 1.5 - slash * 3
+      )
     },
   }
 }
@@ -100,7 +109,7 @@ export function createPrawn({ color, accent, skin }: Palette, random: Random): S
       const tail = smoothStep(0.8, 0.97, along)
       const girth = 0.62 - 0.44 * along * along - 0.06 * along + tail * 0.3
       const halfWidth =
-        girth * getBevel(along, 0.13) * getBevel(1 - along, 0.05) * (1 + 0.06 * bulge)
+        girth * getBevelHeight(along, 0.13) * getBevelHeight(1 - along, 0.05) * (1 + 0.06 * bulge)
       const across = (distance - (0.9 + along * 0.1 + tail * 0.1)) / halfWidth
       if (!(Math.abs(across) < 1) || along > 0.92 + Math.abs(across) * 0.16) return OUTSIDE
       const noise = sampleFractal(x * 0.2 + offset, y * 0.2)
@@ -109,7 +118,7 @@ export function createPrawn({ color, accent, skin }: Palette, random: Random): S
       material.mixColor(accent, 0.42 + across * 0.42 + band + noise * 0.22)
       material.mixColor(skin, tail * (0.8 + Math.cos(across * 9) * 0.2))
       return (
-        PRAWN_RADIUS * halfWidth * getDome(across) * (1 - tail * 0.6) +
+        PRAWN_RADIUS * halfWidth * getDomeHeight(across) * (1 - tail * 0.6) +
         bulge * 1.5 * (1 - tail) +
         noise * 0.35 +
         4
@@ -132,11 +141,11 @@ export function createMussel({ color, accent, skin }: Palette, random: Random): 
       if (meatDistance < 1) {
         material.setSurface(color, 0.8)
         material.mixColor(accent, meatDistance ** 3 + noise * 0.3)
-        return 12 + 9 * getDome(meatDistance) + noise
+        return 12 + 9 * getDomeHeight(meatDistance) + noise
       }
       material.setSurface(skin, 0.9)
       material.mixColor(MUSSEL_LINING, smoothStep(0.88, 0.55, distance) * 0.7)
-      return 8 + distance * distance * 12 * getBevel(1 - distance, 0.08)
+      return 8 + distance * distance * 12 * getBevelHeight(1 - distance, 0.08)
     },
   }
 }

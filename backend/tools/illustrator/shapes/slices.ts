@@ -1,7 +1,13 @@
 import type { Color } from '../math/color.js'
 import { sampleFractal, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getDome, getLength, smoothStep } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getBoxInset,
+  getDomeHeight,
+  getLength,
+  smoothStep,
+} from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import { type Palette, PITH } from './palette.js'
 
@@ -60,7 +66,7 @@ export function createSlice(options: SliceOptions, random: Random): Shape {
         skin,
         smoothStep(skinWidth + 1, skinWidth - 0.6, (1 - distance) * radius + (y / radius) * 1.2),
       )
-      return thickness * getBevel(inset, 2.5) + grain * 0.2 - core * 0.7
+      return thickness * getBevelHeight(inset, 2.5) + grain * 0.2 - core * 0.7
     },
   }
 }
@@ -83,7 +89,7 @@ export function createTomatoHalf(
         const bodyDistance = getLength(x, bodyY) / radius
         if (bodyDistance > 1) return OUTSIDE
         material.setSurface(color, 1)
-        return radius * 0.6 * getDome(bodyDistance)
+        return radius * 0.6 * getDomeHeight(bodyDistance)
       }
       const noise = sampleFractal(x * 0.2 + offset, y * 0.2)
       const pulp =
@@ -100,7 +106,7 @@ export function createTomatoHalf(
       material.mixColor(TOMATO_CORE, smoothStep(0.4, 0, distance) * 0.7)
       material.mixColor(TOMATO_PULP, pulp * 0.9)
       material.mixColor(TOMATO_SEED, seed)
-      const faceHeight = radius * (0.42 + 0.14 * getBevel((1 - distance) * radius, 3))
+      const faceHeight = radius * (0.42 + 0.14 * getBevelHeight((1 - distance) * radius, 3))
       return faceHeight + faceY * (1 - squash) * 0.66 - pulp * 1.2 + seed * 0.7 + noise * 0.6
     },
   }
@@ -128,7 +134,7 @@ export function createCitrusWedge(
         Math.max(membrane * 0.7, smoothStep(0.8, 0.84, distance), smoothStep(4, 1, y) * 0.8),
       )
       material.mixColor(skin, smoothStep(0.88, 0.92, distance))
-      const bevel = getBevel((1 - distance) * radius, 6) * getBevel(y, 3)
+      const bevel = getBevelHeight((1 - distance) * radius, 6) * getBevelHeight(y, 3)
       return 4 + (radius * 0.42 - y * 0.35) * bevel + vesicle * 0.45 - membrane * 0.6
     },
   }
@@ -154,7 +160,7 @@ export function createMushroomSlice({ color, accent, skin }: Palette, random: Ra
       material.mixColor(accent, 0.3 + noise * 0.5)
       if (y < radius * 0.3) material.mixColor(skin, smoothStep(6, 1, inset))
       material.mixColor(MUSHROOM_GILLS, smoothStep(1, 0.4, gillDistance) * 0.8)
-      return 1 + 8 * getBevel(inset, 4) + noise * 0.6
+      return 1 + 8 * getBevelHeight(inset, 4) + noise * 0.6
     },
   }
 }
@@ -173,7 +179,7 @@ export function createLayeredHalf({ color, accent, skin }: Palette, random: Rand
       material.setSurface(color, 0.6)
       material.mixColor(accent, smoothStep(0.2, 1, layer) * 0.7 + distance * 0.25)
       material.mixColor(skin, smoothStep(0.62, 0.92, distance))
-      return 17 * getBevel(1 - distance, 0.3) - layer * 0.5
+      return 17 * getBevelHeight(1 - distance, 0.3) - layer * 0.5
     },
   }
 }

@@ -1,6 +1,6 @@
 import { sampleFractal, sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getLength, smoothStep } from '../math/scalar.js'
+import { getBevelHeight, getBoxInset, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 import type { Palette } from './palette.js'
 
@@ -51,7 +51,7 @@ export function createArc(options: ArcOptions, random: Random): Shape {
       const taper =
         profile === 'crescent'
           ? (1 - along * along) ** 0.6
-          : getBevel((1 - along) * halfAngle * radius, width * 0.6)
+          : getBevelHeight((1 - along) * halfAngle * radius, width * 0.6)
       const halfWidth = width * taper * (profile === 'strip' ? 1 + variation * 0.2 : 1)
       const across = (radialOffset + wobble * variation) / halfWidth
       if (!(Math.abs(across) < 1)) return OUTSIDE
@@ -62,8 +62,8 @@ export function createArc(options: ArcOptions, random: Random): Shape {
       const inset = 1 - Math.abs(across)
       const section =
         profile === 'crescent'
-          ? 0.55 * getBevel(inset, 0.3) + across * 0.12 + 0.15
-          : getBevel(inset, profile === 'strip' ? 0.5 : 1)
+          ? 0.55 * getBevelHeight(inset, 0.3) + across * 0.12 + 0.15
+          : getBevelHeight(inset, profile === 'strip' ? 0.5 : 1)
       return halfWidth * section + noise * 0.3 + 1
     },
   }
@@ -94,8 +94,8 @@ export function createBaton(
         y /
         (width *
           (1 + tip * 0.3) *
-          getBevel(length - x, tipLength) *
-          getBevel(length + x, baseLength))
+          getBevelHeight(length - x, tipLength) *
+          getBevelHeight(length + x, baseLength))
       if (!(Math.abs(across) < 1)) return OUTSIDE
       const noise = sampleFractal(x * 0.04 + offset, y * 0.3)
       const bract =
@@ -104,7 +104,7 @@ export function createBaton(
       material.mixColor(accent, 0.45 + noise * 0.5 - (x / length) * 0.3)
       material.mixColor(ASPARAGUS_SCALE, smoothStep(tip > 0.5 ? 0.4 : 0.85, 1, bract) * 0.75)
       if (ends === 'cut') material.mixColor(skin, smoothStep(0.35, 0.65, across))
-      const section = getBevel(1 - Math.abs(across), ends === 'cut' ? 0.5 : 1)
+      const section = getBevelHeight(1 - Math.abs(across), ends === 'cut' ? 0.5 : 1)
       return Math.min(width, 11) * section + noise * 0.5 + bract * (tip * 2 + 0.5) + 2
     },
   }
@@ -126,7 +126,7 @@ export function createRibbon({ color, accent, skin }: Palette, random: Random): 
       material.setSurface(color, 0.7)
       material.mixColor(accent, smoothStep(0.6, 1, Math.sin(x * 0.4 + Math.abs(y) * 0.35)) * 0.6)
       material.mixColor(skin, smoothStep(15, 21, y))
-      return 9 + fold * 5 + 3 * getBevel(inset, 3)
+      return 9 + fold * 5 + 3 * getBevelHeight(inset, 3)
     },
   }
 }

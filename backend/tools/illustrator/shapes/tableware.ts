@@ -1,7 +1,13 @@
 import { type Color, deepenColor, WHITE } from '../math/color.js'
 import { sampleNoise } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
-import { getBevel, getBoxInset, getDome, getLength, smoothStep } from '../math/scalar.js'
+import {
+  getBevelHeight,
+  getBoxInset,
+  getDomeHeight,
+  getLength,
+  smoothStep,
+} from '../math/scalar.js'
 import { OUTSIDE, SCENE_WIDTH, type Shape } from '../render/Placement.js'
 
 const CHOPSTICK_WOOD = 0xcfa068
@@ -64,28 +70,30 @@ export function createNapkin(
         1 + (sampleNoise(x * 0.7, y * 0.07) + sampleNoise(x * 0.07, y * 0.7)) * 0.018,
       )
       const crease = sampleNoise(x * 0.06 + y * 0.02, y * 0.012 + offset)
-      return 7 + fold * 5 * getBevel(inset + 4, 24) + crease * 1.6 + smoothStep(9, 7, inset) * 0.8
+      return (
+        7 + fold * 5 * getBevelHeight(inset + 4, 24) + crease * 1.6 + smoothStep(9, 7, inset) * 0.8
+      )
     },
   }
 }
 
 function sampleSpoon(x: number, y: number, handleInset: number): number {
   const distance = getLength(x / (35 - (y + 140) * 0.06), (y + 140) / 52)
-  if (distance < 1) return 4 + distance * distance * 8 * getBevel((1 - distance) * 35 + 1, 2)
-  return handleInset < 0 ? OUTSIDE : 8 + 4 * getBevel(handleInset, 8)
+  if (distance < 1) return 4 + distance * distance * 8 * getBevelHeight((1 - distance) * 35 + 1, 2)
+  return handleInset < 0 ? OUTSIDE : 8 + 4 * getBevelHeight(handleInset, 8)
 }
 
 function sampleFork(x: number, y: number, handleInset: number): number {
   const headInset = getBoxInset(x, y + 137, 23 * (1 - smoothStep(-125, -80, y) * 0.8), 58, 4)
   const tineInset = y < -138 ? 4.2 + (y + 138) * 0.035 - Math.abs(((x + 52) % 13) - 6.5) : Infinity
   const inset = Math.max(handleInset, Math.min(headInset, tineInset))
-  return inset < 0 ? OUTSIDE : 7 + 3.5 * getBevel(inset, 6) + Math.sin(y * 0.04) * 2.5
+  return inset < 0 ? OUTSIDE : 7 + 3.5 * getBevelHeight(inset, 6) + Math.sin(y * 0.04) * 2.5
 }
 
 function sampleChopsticks(x: number, y: number): number {
   const halfWidth = 4.6 + y * 0.009
   const inset = halfWidth - Math.abs(Math.abs(x) - 11 - y * 0.025)
-  return inset < 0 ? OUTSIDE : 3 + 7 * getBevel(inset, halfWidth)
+  return inset < 0 ? OUTSIDE : 3 + 7 * getBevelHeight(inset, halfWidth)
 }
 
 export function createUtensil(utensil: Utensil, metalColor: Color): Shape {
@@ -119,7 +127,7 @@ export function createStick(length: number, radius: number, stripeColor?: Color)
       material.setSurface(stripeColor === undefined ? SKEWER_WOOD : WHITE, 0.3)
       if (stripeColor !== undefined)
         material.mixColor(stripeColor, smoothStep(-0.1, 0.1, Math.sin((x + y) * 0.16)))
-      return 4 + radius * getDome(y / radius)
+      return 4 + radius * getDomeHeight(y / radius)
     },
   }
 }

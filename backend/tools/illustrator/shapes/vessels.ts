@@ -2,7 +2,7 @@ import { type Color, deepenColor } from '../math/color.js'
 import { sampleNoise, sampleSpecks } from '../math/noise.js'
 import type { Random } from '../math/Random.js'
 import type { Outline } from '../math/regions.js'
-import { clamp, getBevel, getDome, getLength, smoothStep } from '../math/scalar.js'
+import { clamp, getBevelHeight, getDomeHeight, getLength, smoothStep } from '../math/scalar.js'
 import { OUTSIDE, type Shape } from '../render/Placement.js'
 
 const VESSEL_FLOOR_HEIGHT = 16
@@ -57,7 +57,7 @@ export function createVessel({
         decoration === 'fluted' && wall > 0
           ? Math.sin(Math.atan2(y, x) * 56) * wall * (1 - wall) * 4.5
           : 0
-      const rim = inset < RIM_WIDTH ? 5 * getDome((inset * 2) / RIM_WIDTH - 1) : 0
+      const rim = inset < RIM_WIDTH ? 5 * getDomeHeight((inset * 2) / RIM_WIDTH - 1) : 0
       return (
         VESSEL_FLOOR_HEIGHT +
         depth * (wallWidth > 50 ? wall * wall : smoothStep(0, 1, wall)) +
@@ -79,7 +79,7 @@ export function createHandle(outline: Outline, hole: Outline, glaze: Glaze): Sha
       const inset = Math.min(outline.getInset(x, y), -hole.getInset(x - holeX, y))
       if (inset < 0) return OUTSIDE
       material.setSurface(glaze.color, glaze.gloss)
-      return 9 * getBevel(inset, 9)
+      return 9 * getBevelHeight(inset, 9)
     },
   }
 }
@@ -101,7 +101,7 @@ export function createBoard(outline: Outline, color: Color, random: Random): Sha
         grainColor,
         0.3 + sampleNoise(x * 0.002, warpedY * 0.05) * 0.35 + grain * 0.16,
       )
-      return 1 + VESSEL_FLOOR_HEIGHT * getBevel(inset, 7)
+      return 1 + VESSEL_FLOOR_HEIGHT * getBevelHeight(inset, 7)
     },
   }
 }
@@ -123,12 +123,12 @@ export function createGlassWall(drinkColor: Color): Shape {
       if (rimInset >= 0) {
         material.setSurface(GLASS_TINT, 1)
         material.mixColor(drinkColor, smoothStep(6, 12, rimInset) * 0.55)
-        return GLASS_HEIGHT + 5 * getDome(Math.min(1, rimInset / 5 - 1))
+        return GLASS_HEIGHT + 5 * getDomeHeight(Math.min(1, rimInset / 5 - 1))
       }
       const radius =
         GLASS_RIM_RADIUS + (GLASS_BASE_RADIUS - GLASS_RIM_RADIUS) * clamp(y / GLASS_BASE_OFFSET)
       const across = x / radius
-      const descent = (y - getDome(across) * radius * 0.86) / GLASS_BASE_OFFSET
+      const descent = (y - getDomeHeight(across) * radius * 0.86) / GLASS_BASE_OFFSET
       if (y < 0 || Math.abs(across) > 1 || descent > 1) return OUTSIDE
       const clearGlass = Math.max(
         smoothStep(0.92, 0.96, Math.abs(across)),
@@ -143,7 +143,7 @@ export function createGlassWall(drinkColor: Color): Shape {
       )
       return (
         GLASS_HEIGHT * (0.7 - 0.45 * descent) +
-        getDome(across) * 24 +
+        getDomeHeight(across) * 24 +
         Math.cos(Math.asin(across) * 16) * 0.9
       )
     },

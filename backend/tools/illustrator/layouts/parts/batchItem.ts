@@ -8,13 +8,18 @@ import { fitBatches } from '../../scene/mixture.js'
 import { scatterBatches } from '../../scene/scatter.js'
 import { type BakeOptions, createBake } from '../../shapes/bakes.js'
 
-export type Mold = Pick<BakeOptions, 'thickness' | 'bevel' | 'roughness'> & {
+export type ItemGeometry = Pick<BakeOptions, 'thickness' | 'bevel' | 'roughness'> & {
   outline: Outline
   pieceScale: number
 }
 
 /** Draws one item of a batch, with a share of every piece set into its surface. */
-export function drawBatchItem(canvas: Canvas, dish: Dish, mold: Mold, itemCount: number): void {
+export function drawBatchItem(
+  canvas: Canvas,
+  dish: Dish,
+  geometry: ItemGeometry,
+  itemCount: number,
+): void {
   const isBaked =
     /oven|bake|fry/.test(dish.method) && !/no-bake|chill|freez/.test(dish.title + dish.method)
   const solids = omitRoles(dish.pieces, 'citrus', 'cream', 'herb')
@@ -22,12 +27,12 @@ export function drawBatchItem(canvas: Canvas, dish: Dish, mold: Mold, itemCount:
   const binders = createBlend(dish.blended).grams < 5 ? [dish.firstComponent] : []
   const batter = createBatter([...dish.blended, ...binders])
   const shape = createBake(
-    { ...mold, ...batter, browning: isBaked ? 0.75 : 0, heatSource: 'oven' },
+    { ...geometry, ...batter, browning: isBaked ? 0.75 : 0, heatSource: 'oven' },
     canvas.random,
   )
   canvas.place(shape, { depicts: batter.components })
 
-  const { outline, pieceScale } = mold
+  const { outline, pieceScale } = geometry
   const pieces = solids.map((piece): Component => ({
     ...piece,
     role: 'topping',

@@ -15,8 +15,8 @@ import type { Outline } from '../../math/regions.js'
 import { clamp } from '../../math/scalar.js'
 import type { Canvas } from '../../scene/Canvas.js'
 import { drawGarnish } from '../../scene/garnish.js'
+import { drawLiquid } from '../../scene/liquid.js'
 import { drawMixture } from '../../scene/mixture.js'
-import { createLiquid } from '../../shapes/liquids.js'
 import type { Palette } from '../../shapes/palette.js'
 
 const MIN_SPREAD_GRAMS = 8
@@ -73,11 +73,11 @@ export function drawBreadFilling(
   if (hasSpread) {
     const isChunky =
       omitRoles(spread.components, 'cream', 'liquid', 'seasoning', 'herb', 'citrus').length > 0
-    const shape = createLiquid(
-      { outline, color: spread.color, consistency: isChunky ? 'mash' : 'smooth', heapHeight: 7 },
-      canvas.random,
-    )
-    canvas.place(shape, { depicts: spread.components })
+    drawLiquid(canvas, spread, {
+      outline,
+      consistency: isChunky ? 'mash' : 'smooth',
+      heapHeight: 7,
+    })
   }
   const filling = selectFilling(portion.pieces)
   const coverage = hasSpread && sumGrams(filling) * count < 150 ? 0.85 : 1.7

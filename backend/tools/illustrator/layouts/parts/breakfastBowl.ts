@@ -17,10 +17,10 @@ import { fitBatches } from '../../scene/mixture.js'
 import { createBatch, drawFan, scatterBatches } from '../../scene/scatter.js'
 import {
   drawBowl,
+  type DrawingContext,
   drawLiquidFill,
   FOOD_RADIUS,
-  type Setting,
-  type Stage,
+  type TableSetting,
 } from '../../scene/serveware.js'
 import { applyWholeForm } from '../../scene/sides.js'
 import type { Consistency } from '../../shapes/liquids.js'
@@ -47,12 +47,12 @@ function drawBowlToppings(canvas: Canvas, dish: Dish, radius: number): void {
   sections.forEach((section, index) => {
     const fromAngle = sumBy(sections.slice(0, index), getShare) * anglePerShare
     const span = getShare(section) * anglePerShare
-    const whole = applyWholeForm(section)
-    if (getPieceForm(whole.form).fan && !section.isCooked) {
+    const wholeComponent = applyWholeForm(section)
+    if (getPieceForm(wholeComponent.form).fan && !section.isCooked) {
       const angle = fromAngle + span / 2
       drawFan(
         canvas.moveTo({ ...getPolarPoint(angle, radius * 0.56), angle: angle + Math.PI / 2 }),
-        whole,
+        wholeComponent,
         span * radius * 0.6,
         { scale },
       )
@@ -91,14 +91,14 @@ function drawLumps(canvas: Canvas, body: Blend): void {
 }
 
 export function drawBreakfastBowl(
-  stage: Stage,
+  context: DrawingContext,
   dish: Dish,
   bodyParts: readonly Component[],
   consistency: Consistency,
-): Setting {
+): TableSetting {
   const body = createBlend([...dish.blended, ...bodyParts])
-  drawBowl(stage)
-  const canvas = drawLiquidFill(stage.canvas, body, consistency).rotateRandomly()
+  drawBowl(context)
+  const canvas = drawLiquidFill(context.canvas, body, consistency).rotateRandomly()
   if (consistency === 'oats') drawLumps(canvas, body)
   drawPureeGarnish(canvas.moveTo({ x: -50, scale: 1.25 }), dish)
   drawBowlToppings(

@@ -4,7 +4,7 @@ import { createEllipse } from '../../math/regions.js'
 import type { Canvas } from '../../scene/Canvas.js'
 import { drawCitrus, drawGarnish } from '../../scene/garnish.js'
 import { drawMixture, fitDisc } from '../../scene/mixture.js'
-import { drawBowl, drawPlate, FOOD_RADIUS, type Stage } from '../../scene/serveware.js'
+import { drawBowl, type DrawingContext, drawPlate, FOOD_RADIUS } from '../../scene/serveware.js'
 import type { Utensil } from '../../shapes/tableware.js'
 
 /** Draws a tossed heap that fills a round vessel, with its garnish. */
@@ -29,7 +29,7 @@ export function chooseUtensil({ method }: Dish): Utensil {
   return /soy sauce|tamari|miso|fish sauce|gochujang/.test(method) ? 'chopsticks' : 'fork'
 }
 
-export function drawBowlOrPlate(stage: Stage): void {
-  if (stage.canvas.random.getBoolean(0.65)) drawBowl(stage)
-  else drawPlate(stage)
+export function drawBowlOrPlate(context: DrawingContext): void {
+  if (context.canvas.random.getBoolean(0.65)) drawBowl(context)
+  else drawPlate(context)
 }
