@@ -12,13 +12,16 @@ const CAMERA_STYLE = {
   background: 'radial-gradient(circle at 50% 42%, #6B7A70, #17211C 75%)',
 } as const
 
-/** Detects the barcodes that the panel or a test posts to the window. */
-function CameraView({ onDetect }: BarcodeCameraViewProps) {
+/** Reports the barcodes and camera errors that the panel or a test posts to the window. */
+function CameraView({ onDetect, onError }: BarcodeCameraViewProps) {
   useEffect(() => {
-    const handleMessage = ({ data }: MessageEvent) => data.barcode && onDetect(data.barcode)
+    function handleMessage({ data }: MessageEvent) {
+      if (data.barcode) onDetect(data.barcode)
+      if (data.isCameraError) onError()
+    }
     window.addEventListener('message', handleMessage)
     return () => window.removeEventListener('message', handleMessage)
-  }, [onDetect])
+  }, [onDetect, onError])
 
   return <div data-testid="camera" style={CAMERA_STYLE} />
 }

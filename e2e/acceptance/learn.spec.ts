@@ -3,7 +3,7 @@ import { expect, test } from '../support/test'
 test.beforeEach(({ app }) => app.startAsNewUser())
 
 test('an article is readable offline after a restart', async ({ app }) => {
-  await expect(app.getByRole('button', /min read$/)).toBeVisible()
+  await expect(app.getByRole('button', /min\sread$/)).toBeVisible()
   await app.goOffline()
   await app.page.reload()
 
@@ -15,7 +15,7 @@ test('an article is readable offline after a restart', async ({ app }) => {
 })
 
 test('the advice card changes on the next day', async ({ app }) => {
-  const adviceCard = app.getByRole('button', /min read$/)
+  const adviceCard = app.getByRole('button', /min\sread$/)
   const previousAdvice = await adviceCard.innerText()
 
   await app.setSwitch('fixedTime', '2027-01-14T07:30:00.000Z')

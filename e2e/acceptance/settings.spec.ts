@@ -1,14 +1,10 @@
 import type { App } from '../support/App'
+import { openSettingsRow } from '../support/backups'
 import { expect, test } from '../support/test'
 
 /** The SUPPORT_EMAIL of the dev server. */
 const SUPPORT_INBOX_ADDRESS = 'support@steadyfork.test'
 const LACTOSE_RECIPE_TITLE = 'Broccoli and Cheddar soup'
-
-async function openSettingsRow(app: App, name: RegExp): Promise<void> {
-  await app.pressButton('Settings')
-  await app.pressButton(name)
-}
 
 async function switchToFrench(app: App): Promise<void> {
   await openSettingsRow(app, /^Language/)

@@ -1,10 +1,25 @@
+import type { Article, CataloguePage } from '@steadyfork/api-client'
+import { NOW } from '../support/App'
 import { captureScreen } from '../support/captureScreen'
 import { API_URL } from '../support/ports'
 import { expect, test } from '../support/test'
 
+const ARTICLES_URL = `${API_URL}/articles*`
+
+/** As a reset, this page also withdraws every stored article. */
+const EMPTY_PAGE: CataloguePage<Article> = {
+  items: [],
+  withdrawnIds: [],
+  nextCursor: NOW,
+  hasMore: false,
+  remainingCount: 0,
+  importId: null,
+  isReset: true,
+}
+
 test('Learn and an article', async ({ app }) => {
   await app.startAsNewUser()
-  await app.getByRole('button', /min read$/).scrollIntoViewIfNeeded()
+  await app.getByRole('button', /min\sread$/).scrollIntoViewIfNeeded()
   await captureScreen(app, 'home-advice')
 
   await app.openTab('Learn')
@@ -24,14 +39,32 @@ test('Learn and an article', async ({ app }) => {
   await app.pressButton(/^Start here/)
   await captureScreen(app, 'article')
 
-  await app.getByRole('button', /min read$/).scrollIntoViewIfNeeded()
+  await app.getByRole('button', /min\sread$/).scrollIntoViewIfNeeded()
   await captureScreen(app, 'article-end')
 })
 
+test('withdrawn articles', async ({ app }) => {
+  await app.startAsNewUser()
+  await app.pressButton(/min\sread$/)
+  await app.page.route(ARTICLES_URL, (route) => route.fulfill({ json: EMPTY_PAGE }))
+  await app.returnToForeground()
+  await expect(app.getByText('This article is no longer available')).toBeVisible()
+  await captureScreen(app, 'article-withdrawn')
+
+  await app.pressButton('Show all articles')
+  await expect(app.getByText('No articles yet')).toBeVisible()
+  await captureScreen(app, 'learn-empty')
+})
+
 test('Learn before the first download', async ({ app }) => {
-  await app.page.route(`${API_URL}/articles*`, (route) => route.abort('internetdisconnected'))
+  await app.page.route(ARTICLES_URL, (route) => route.abort('internetdisconnected'))
   await app.startAsNewUser()
   await app.openTab('Learn')
   await expect(app.getByText('Articles need a first connection.')).toBeVisible()
   await captureScreen(app, 'learn-offline')
+
+  await app.page.route(ARTICLES_URL, () => undefined)
+  await app.pressButton('Try again')
+  await expect(app.getByRole('progressbar', /Loading/)).toBeVisible()
+  await captureScreen(app, 'learn-loading')
 })

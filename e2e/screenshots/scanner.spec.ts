@@ -15,6 +15,9 @@ test('scanner', async ({ app }) => {
   await captureScreen(app, 'scanner')
   await showBarcode(app, 'https://example.com', 'other')
   await captureScreen(app, 'scanner-not-food')
+  await app.page.evaluate(() => window.postMessage({ isCameraError: true }))
+  await expect(app.getByText('The camera didn’t start')).toBeVisible()
+  await captureScreen(app, 'scanner-failed')
   await app.pressButton('Back')
   await app.setSwitch('cameraPermission', 'denied')
   await app.pressButton('Scan a product')
@@ -28,13 +31,16 @@ test('scanner', async ({ app }) => {
 test('product results', async ({ app }) => {
   await openScanner(app)
   await showBarcode(app, '3017620422003')
+  await expect(app.getByRole('heading', 'Hazelnut spread')).toBeVisible()
   await captureScreen(app, 'product')
   await scanAnother(app, '2000000000206')
   await app.getByText('Allergens are not checked.').scrollIntoViewIfNeeded()
   await captureScreen(app, 'product-portion')
   await scanAnother(app, '2000000000220')
+  await expect(app.getByText('No grade')).toBeVisible()
   await captureScreen(app, 'product-no-grade')
   await scanAnother(app, '2000000009995')
+  await expect(app.getByText('Product not found')).toBeVisible()
   await captureScreen(app, 'product-not-found')
 
   await app.pressButton('Enter it manually')
@@ -54,6 +60,16 @@ test('product loading', async ({ app }) => {
   await openScanner(app)
   await showBarcode(app, '3017620422003')
   await captureScreen(app, 'product-loading')
+})
+
+test('product server error', async ({ app }) => {
+  await app.page.route(`${API_URL}/products/*`, (route) =>
+    route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' }),
+  )
+  await openScanner(app)
+  await showBarcode(app, '3017620422003')
+  await expect(app.getByText('We couldn’t look this up')).toBeVisible()
+  await captureScreen(app, 'product-server-error')
 })
 
 test('scan history', async ({ app }) => {

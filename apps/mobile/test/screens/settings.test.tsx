@@ -24,7 +24,7 @@ describe('the preferences', () => {
 
   it('asks before discarding a change', async () => {
     await openSettingsRow(/^Profile/)
-    await fillField('First name (optional)', 'Ada')
+    await fillField('First name (optional)', 'New name')
     // The form becomes dirty only after its asynchronous validation.
     await screen.findByRole('button', { name: 'Save', disabled: false })
 
@@ -35,13 +35,13 @@ describe('the preferences', () => {
 
   it('keeps the input when the save fails', async () => {
     const { database } = await openSettingsRow(/^Profile/)
-    await fillField('First name (optional)', 'Ada')
+    await fillField('First name (optional)', 'New name')
     await failWrites(database)
 
     await pressButton('Save')
 
     await screen.findByText(/couldn’t be saved/)
-    expect(screen.getByDisplayValue('Ada')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('New name')).toBeOnTheScreen()
   })
 
   it('keeps the stored targets when the glucose unit changes', async () => {
