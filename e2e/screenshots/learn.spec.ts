@@ -2,6 +2,7 @@ import type { Article, CataloguePage } from '@steadyfork/api-client'
 import { NOW } from '../support/App'
 import { captureScreen } from '../support/captureScreen'
 import { API_URL } from '../support/ports'
+import { stallRequests } from '../support/stallRequests'
 import { expect, test } from '../support/test'
 
 const ARTICLES_URL = `${API_URL}/articles*`
@@ -63,7 +64,7 @@ test('Learn before the first download', async ({ app }) => {
   await expect(app.getByText('Articles need a first connection.')).toBeVisible()
   await captureScreen(app, 'learn-offline')
 
-  await app.page.route(ARTICLES_URL, () => undefined)
+  await stallRequests(app, ARTICLES_URL)
   await app.pressButton('Try again')
   await expect(app.getByRole('progressbar', /Loading/)).toBeVisible()
   await captureScreen(app, 'learn-loading')

@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen'
 import { API_URL } from '../support/ports'
 import { openHistoryFromResult, openScanner, scanAnother, showBarcode } from '../support/scanner'
+import { stallRequests } from '../support/stallRequests'
 import { expect, test } from '../support/test'
 
 test.beforeEach(({ app }) => app.startAsNewUser())
@@ -56,7 +57,7 @@ test('product results', async ({ app }) => {
 })
 
 test('product loading', async ({ app }) => {
-  await app.page.route(`${API_URL}/products/*`, () => undefined)
+  await stallRequests(app, `${API_URL}/products/*`)
   await openScanner(app)
   await showBarcode(app, '3017620422003')
   await captureScreen(app, 'product-loading')
@@ -78,7 +79,8 @@ test('scan history', async ({ app }) => {
   for (const barcode of ['2000000000060', '2000000000114', '2000000000220', '2000000000091']) {
     await scanAnother(app, barcode)
   }
-  await expect(app.getByText(/as prepared/)).toBeVisible()
+  await expect(app.getByRole('heading', /as prepared/)).toBeVisible()
+  await captureScreen(app, 'product-prepared')
   await app.goOffline()
   await scanAnother(app, '2000000000015')
   await captureScreen(app, 'product-offline-earlier')

@@ -83,6 +83,14 @@ describe('the restore offer', () => {
     expect(await screen.findByLabelText('First name (optional)')).toBeOnTheScreen()
   })
 
+  it('leads to Welcome after signing out', async () => {
+    await openRestoreOffer()
+
+    await pressButton('Sign out')
+
+    expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen()
+  })
+
   it.each([
     ['That isn’t a Steadyfork backup', buildPickedFile('%PDF-1.7')],
     ['That backup is damaged', buildPickedFile('{"format":"steadyfork-backup","vers')],

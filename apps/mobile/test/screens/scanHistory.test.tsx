@@ -85,8 +85,8 @@ it('edits a manual entry', async () => {
   expect(await screen.findByText('61 g carbs / 100 g')).toBeOnTheScreen()
 })
 
-it('compares two products', async () => {
-  await openHistory([OATS, ALMONDS])
+it('compares the two selected products', async () => {
+  await openHistory([OATS, ALMONDS, buildScannedProduct({ barcode: '20012359', name: 'Rice' })])
   await pressButton('Compare')
   await pressControl('checkbox', /Rolled oats/)
   await pressControl('checkbox', /Almonds/)
@@ -94,4 +94,12 @@ it('compares two products', async () => {
   await pressButton('Compare')
 
   expect(await screen.findByText('Almonds: 51 g less carbohydrate per 100 g.')).toBeOnTheScreen()
+})
+
+it('preselects both products when the history holds only two', async () => {
+  await openHistory([OATS, ALMONDS])
+
+  await pressButton('Compare')
+
+  expect(await screen.findAllByRole('checkbox', { checked: true })).toHaveLength(2)
 })

@@ -140,6 +140,15 @@ describe('the result', () => {
     )
   })
 
+  it('disables the shopping list button once the product is added', async () => {
+    await openScannerWithProduct()
+    await detectBarcode()
+
+    await pressButton('Add to shopping list')
+
+    expect(await screen.findByRole('button', { name: 'On your shopping list' })).toBeDisabled()
+  })
+
   it('shows the product when saving it fails', async () => {
     const { database } = await openScannerWithProduct()
     await failWrites(database)

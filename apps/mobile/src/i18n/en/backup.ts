@@ -1,6 +1,7 @@
 export const backup = {
   title: 'Backup',
   lastBackup: 'Last backup',
+  lastBackupOn: 'Last backup: {{date}}',
   noBackup: 'No backup yet',
   create: {
     message:
@@ -9,7 +10,7 @@ export const backup = {
     failed:
       'The backup couldn’t be made. Check your phone has free space and try again, or contact support.',
     tooLarge:
-      'Your records come to more than {{megabytes}} MB, the most a backup can hold. Export your diary to keep a copy, and contact support.',
+      'Your records come to more than {{megabytes}} MB, the most a backup can hold. Export your diary to keep a copy, and contact support.',
   },
   privacy: {
     title: 'Keep the file private',
@@ -58,7 +59,7 @@ export const backup = {
     },
     too_large: {
       title: 'That file is too large',
-      message: 'A Steadyfork backup is never more than {{megabytes}} MB. Choose another file.',
+      message: 'A Steadyfork backup is never more than {{megabytes}} MB. Choose another file.',
     },
   },
   offer: {
@@ -68,7 +69,6 @@ export const backup = {
     setUpAsNew: 'Set up as new',
   },
   backupFirst: {
-    lastDate: 'Last backup: {{date}}',
     message: 'A backup is the only way to get your records back.',
     checkFile: 'Before you delete, check that the file has arrived where you saved it.',
     action: 'Save a backup first',

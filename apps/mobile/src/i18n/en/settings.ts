@@ -27,9 +27,6 @@ export const settings = {
     light: 'Light',
     dark: 'Dark',
   },
-  backup: 'Backup',
-  lastBackup: 'Last backup: {{date}}',
-  noBackup: 'No backup yet',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:
@@ -70,16 +67,16 @@ export const settings = {
     authorship:
       'They are written by an AI language model. No dietitian or clinician has reviewed them, unless a recipe names its reviewer.',
     limitsTitle: 'Nutrition limits',
-    limitsSubtitle: 'The most that a serving can contain',
+    limitsSubtitle: 'The most that a serving of any recipe can contain',
     mealGroups: {
       breakfast: 'Breakfast',
       main: 'Lunch and dinner',
       snack: 'Snack',
     },
     limits:
-      '{{carbsG}} g carbohydrate, {{kcal}} kcal, {{freeSugarsG}} g free sugars, {{satFatG}} g saturates, {{sodiumMg}} mg sodium',
+      '{{carbsG}} g carbohydrate, {{kcal}} kcal, {{freeSugarsG}} g free sugars, {{satFatG}} g saturates, {{sodiumMg}} mg sodium',
     limitsNote:
-      'Above 15 g of carbohydrate, a serving also has at least 1 g of fibre for every 10 g. These limits are our own reading of dietary guidance, not an official standard or a personal target.',
+      'Above 15 g of carbohydrate, a serving also has at least 1 g of fibre for every 10 g. These limits are our own reading of dietary guidance, not an official standard or a personal target.',
     creditsTitle: 'Credits',
     credits: {
       nutrition: {

@@ -1,6 +1,7 @@
 export const backup = {
   title: 'Sauvegarde',
   lastBackup: 'Dernière sauvegarde',
+  lastBackupOn: 'Dernière sauvegarde : {{date}}',
   noBackup: 'Aucune sauvegarde',
   create: {
     message:
@@ -69,7 +70,6 @@ export const backup = {
     setUpAsNew: 'Repartir de zéro',
   },
   backupFirst: {
-    lastDate: 'Dernière sauvegarde : {{date}}',
     message: 'Seule une sauvegarde permet de récupérer vos données.',
     checkFile: 'Avant de supprimer, vérifiez que le fichier est bien arrivé à destination.',
     action: 'Sauvegarder d’abord',

@@ -27,9 +27,6 @@ export const settings = {
     light: 'Claire',
     dark: 'Sombre',
   },
-  backup: 'Sauvegarde',
-  lastBackup: 'Dernière sauvegarde : {{date}}',
-  noBackup: 'Pas encore de sauvegarde',
   signOut: 'Se déconnecter',
   signOutTitle: 'Vous déconnecter ?',
   signOutMessage:

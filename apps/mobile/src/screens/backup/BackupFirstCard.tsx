@@ -4,10 +4,9 @@ import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Column } from '../../components/Stack'
 import { Text } from '../../components/Text'
-import { useRelativeDate } from '../../components/useRelativeDate'
 import type { useShareBackup } from '../../hooks/backup/useBackup'
-import { useLastBackupDate } from '../../hooks/backup/useLastBackupDate'
 import { ProblemNotice } from './ProblemNotice'
+import { useLastBackupText } from './useLastBackupText'
 
 interface Props {
   sharing: ReturnType<typeof useShareBackup>
@@ -16,17 +15,12 @@ interface Props {
 
 export function BackupFirstCard({ sharing, isDisabled }: Props) {
   const { t } = useTranslation()
-  const formatRelativeDate = useRelativeDate()
-  const { data: lastDate } = useLastBackupDate()
+  const lastBackupText = useLastBackupText()
 
   return (
     <Card>
       <Column>
-        <Text variant="bodyStrong">
-          {lastDate
-            ? t('backup.backupFirst.lastDate', { date: formatRelativeDate(lastDate, 'long') })
-            : t('backup.noBackup')}
-        </Text>
+        <Text variant="bodyStrong">{lastBackupText}</Text>
         <Text variant="label" color="textSecondary" aria-live="polite">
           {t(sharing.isSuccess ? 'backup.backupFirst.checkFile' : 'backup.backupFirst.message')}
         </Text>

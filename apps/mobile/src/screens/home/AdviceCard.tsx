@@ -1,6 +1,7 @@
 import { chooseDailyArticle, type Article } from '@steadyfork/core'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { Column } from '../../components/Stack'
@@ -14,6 +15,7 @@ import { RADIUS, SPACING } from '../../theme'
 import { useReadingTime } from '../learn/useReadingTime'
 
 function ArticleAdvice({ article }: { article: Article }) {
+  const { t } = useTranslation()
   const { colors } = useTheme()
   const navigation = useStackNavigation()
   const readingTime = useReadingTime(article)
@@ -27,7 +29,7 @@ function ArticleAdvice({ article }: { article: Article }) {
       <Column isFlexible gap="xs">
         <Text variant="labelStrong">{article.summary}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${article.title} · ${readingTime}`}
+          {`${t('learn.dailyTip')} · ${readingTime}`}
         </Text>
       </Column>
       <Icon icon={ChevronRight} size={20} color="primary" />

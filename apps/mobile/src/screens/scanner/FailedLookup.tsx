@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/Notice'
 import { SectionHeader } from '../../components/SectionHeader'
 import { StateView } from '../../components/StateView'
-import { describeError } from '../../i18n/describeError'
 import { ProductDetails } from './ProductDetails'
 import { useScanDate } from './useScanDate'
 
@@ -23,8 +22,7 @@ export function FailedLookup({ barcode, error, earlierProduct }: Props) {
   const isOffline = isApiError(error, 'no_connection')
   const icon = isOffline ? WifiOff : CircleAlert
   const title = t(isOffline ? 'scanner.result.offlineTitle' : 'scanner.result.failedTitle')
-  const keptMessage = t('scanner.result.barcodeKept', { barcode })
-  const message = isOffline ? keptMessage : `${describeError(t, error)} ${keptMessage}`
+  const message = t('scanner.result.barcodeKept', { barcode })
 
   if (!earlierProduct) {
     return <StateView icon={ScanBarcode} badgeIcon={icon} title={title} message={message} />

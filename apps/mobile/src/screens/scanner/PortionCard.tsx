@@ -4,7 +4,7 @@ import {
   PORTION_SIZE_LIMITS,
   roundToDecimals,
   scaleToPortion,
-  type NutritionLabel,
+  type ScannedProduct,
 } from '@steadyfork/core'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -22,7 +22,7 @@ const PORTIONS = {
 }
 
 interface Props {
-  product: NutritionLabel
+  product: ScannedProduct
   carbsPer100: number
 }
 
@@ -48,7 +48,7 @@ export function PortionCard({ product, carbsPer100 }: Props) {
       </Column>
       <TextField
         selectTextOnFocus
-        label={t('scanner.portion.size')}
+        label={t(product.isPrepared ? 'scanner.portion.preparedSize' : 'scanner.portion.size')}
         value={sizeText}
         inputMode="decimal"
         maxLength={6}

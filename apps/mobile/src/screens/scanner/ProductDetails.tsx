@@ -1,4 +1,5 @@
 import { selectProductAdvice, type ProductAdvice, type ScannedProduct } from '@steadyfork/core'
+import Check from 'lucide-react-native/icons/check'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
 import { useTranslation } from 'react-i18next'
@@ -29,6 +30,7 @@ const ADVICE_TONES: Record<ProductAdvice, Tone> = {
 export function ProductDetails({ product }: { product: ScannedProduct }) {
   const { t } = useTranslation()
   const addShoppingItem = useAddShoppingItem()
+  const isOnList = addShoppingItem.isSuccess
   const advice = selectProductAdvice(product)
   const { carbsG } = product.per100g
 
@@ -51,8 +53,9 @@ export function ProductDetails({ product }: { product: ScannedProduct }) {
       )}
       <Button
         variant="surface"
-        icon={ShoppingBasket}
-        label={t('scanner.result.addToList')}
+        icon={isOnList ? Check : ShoppingBasket}
+        label={t(isOnList ? 'scanner.result.addedToList' : 'scanner.result.addToList')}
+        isDisabled={isOnList}
         isLoading={addShoppingItem.isPending}
         onPress={() => addShoppingItem.mutate(product.name)}
       />

@@ -12,6 +12,7 @@ import { useSavedProduct } from '../../hooks/scanner/useScanHistory'
 import type { ScreenProps } from '../../navigation/routes'
 import type { ProductLookup } from '../../services/lookUpProduct'
 import { FailedLookup } from './FailedLookup'
+import { LookupProgress } from './LookupProgress'
 import { ProductDetails } from './ProductDetails'
 import { ResultActions } from './ResultActions'
 
@@ -65,9 +66,13 @@ export function ProductResultScreen({ navigation, route }: ScreenProps<'ProductR
 
   return (
     <Screen header={header} footer={footer} scrollResetKey={lookupQuery.data?.status}>
-      <QueryState query={lookupQuery} skeletonHeights={[196, 76, 320]}>
-        {renderLookup}
-      </QueryState>
+      {lookupQuery.isPending && !isFromHistory ? (
+        <LookupProgress barcode={barcode} />
+      ) : (
+        <QueryState query={lookupQuery} skeletonHeights={[196, 76, 320]}>
+          {renderLookup}
+        </QueryState>
+      )}
     </Screen>
   )
 }

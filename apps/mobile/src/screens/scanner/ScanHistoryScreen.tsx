@@ -36,6 +36,11 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
   }
   const compare = { icon: Columns2, label: t('scanner.comparison.title') }
 
+  function startSelection() {
+    const hasChoice = products.length > COMPARED_PRODUCT_COUNT
+    setSelection(hasChoice ? [] : products.map((product) => product.barcode))
+  }
+
   function openComparison() {
     const [first, second] = selection ?? []
     if (first && second) navigation.navigate('ProductComparison', { barcodes: [first, second] })
@@ -57,7 +62,7 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
     if (products.length < COMPARED_PRODUCT_COUNT) return <Button {...scanProduct} />
     return (
       <ButtonRow
-        secondary={{ ...compare, onPress: () => setSelection([]) }}
+        secondary={{ ...compare, onPress: startSelection }}
         primary={{ ...scanProduct, label: t('scanner.result.scanAnother') }}
       />
     )

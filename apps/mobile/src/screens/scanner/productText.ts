@@ -39,10 +39,10 @@ export function describeNutrientValue(
     : t('common.grams', { value: roundToDecimals(value, 2) })
 }
 
-export function describeCarbs(t: TFunction, product: NutritionLabel): string {
+export function describeCarbs(t: TFunction, product: ScannedProduct): string {
   const { carbsG } = product.per100g
   if (carbsG === null) return t('scanner.carbsNotGiven')
-  return t('scanner.carbsPer100', {
+  return t(product.isPrepared ? 'scanner.carbsPer100Prepared' : 'scanner.carbsPer100', {
     value: roundToDecimals(carbsG, 2),
     portionUnit: getPortionUnit(product),
   })

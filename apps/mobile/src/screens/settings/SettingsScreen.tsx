@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import Droplet from 'lucide-react-native/icons/droplet'
 import Info from 'lucide-react-native/icons/info'
@@ -13,8 +14,8 @@ import type { ScreenProps } from '../../navigation/routes'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
 import { DeletionRows } from '../backup/DeletionRows'
+import { useLastBackupText } from '../backup/useLastBackupText'
 import { AccountCard } from './AccountCard'
-import { BackupRow } from './BackupRow'
 import { DisplayRows } from './DisplayRows'
 import { SettingsRow } from './SettingsRow'
 import { SignOutRow } from './SignOutRow'
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation()
   const locale = useLocale()
   const { glucoseUnit, targetLow, targetHigh } = useProfile()
+  const lastBackupText = useLastBackupText()
 
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
@@ -69,7 +71,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </ListCard>
       <SectionHeader title={t('settings.groups.account')} />
       <ListCard>
-        <BackupRow />
+        <SettingsRow
+          icon={Archive}
+          title={t('backup.title')}
+          subtitle={lastBackupText}
+          onPress={() => navigation.navigate('Backup')}
+        />
         <SignOutRow />
       </ListCard>
       <DeletionRows />
