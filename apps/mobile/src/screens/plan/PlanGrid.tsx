@@ -18,7 +18,7 @@ import { SIZES, SPACING } from '../../theme'
 import { DayLabel } from './DayLabel'
 import { EmptyCell, MAX_CELL_FONT_SCALE, MealCell } from './PlanCell'
 
-const MIN_CELL_WIDTH = 84
+const MIN_CELL_WIDTH = 88
 const DAY_COLUMN_WIDTH = 48
 export const ROW_HEIGHT = 116
 
