@@ -90,6 +90,16 @@ describe('adding a reading', () => {
     expect(await saveAndListReadings(database)).toMatchObject([{ valueMmolMol: 59 }])
   })
 
+  it('keeps an HbA1c of 59 mmol/mol that is then viewed in %', async () => {
+    const database = await openNewReading({ profile: { hba1cUnit: 'mmol_mol' } })
+    await pressControl('radio', 'HbA1c')
+    await fillField('HbA1c value', '59')
+
+    await pressControl('radio', '%')
+
+    expect(await saveAndListReadings(database)).toMatchObject([{ valueMmolMol: 59 }])
+  })
+
   it('keeps the input when the save fails', async () => {
     const database = await openNewReading()
     await fillField('Glucose value', '126')

@@ -8,29 +8,34 @@ import {
   type ReadingDraft,
 } from '@steadyfork/core'
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
 import type { Formatters } from '../../i18n/formatters'
 import { formatGlucose, formatHba1cNumber } from '../../i18n/glucoseText'
 import { useAdapters, useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
 import { getPhoneReadingTime } from './changeReadingTime'
 
+const EDITABLE_FIELDS = ['valueText', 'takenAt', 'context', 'meal', 'note'] as const
+
+function getTimeDefaults(now: Date) {
+  const time = getPhoneReadingTime(now)
+  return { ...time, context: suggestReadingContext(time) }
+}
+
 function createEmptyDraft(
   type: Reading['type'],
   { glucoseUnit, hba1cUnit }: Profile,
   now: Date,
 ): ReadingDraft {
-  const time = getPhoneReadingTime(now)
-  const context = suggestReadingContext(time)
   // The id is fixed here, so that a double tap on Save writes the same row twice.
   return {
-    ...time,
+    ...getTimeDefaults(now),
     id: randomUUID(),
     type,
     valueText: '',
     glucoseUnit,
     hba1cUnit,
-    context,
     meal: null,
     note: '',
   }
@@ -64,32 +69,42 @@ export function useReadingDraft(storedReading: Reading | null, type: Reading['ty
   const locale = useLocale()
   const profile = useProfile()
   const { getCurrentTime } = useAdapters()
-  const [initialDraft] = useState(() =>
+  const [initialDraft, setInitialDraft] = useState(() =>
     storedReading
       ? createStoredDraft(storedReading, profile, locale)
       : createEmptyDraft(type, profile, getCurrentTime()),
   )
   const [draft, setDraft] = useState(initialDraft)
-  const result = parseReadingDraft(draft, storedReading)
+  // Its value is kept while the draft displays it, since a round trip between units is lossy.
+  const [baseReading, setBaseReading] = useState(storedReading)
+  const result = parseReadingDraft(draft, baseReading)
+  const hasChanges = EDITABLE_FIELDS.some((field) => draft[field] !== initialDraft[field])
   const changeDraft = (changes: Partial<ReadingDraft>) =>
     setDraft((current) => ({ ...current, ...changes }))
 
+  // An empty form that was left open overnight must not date the next reading in the past.
+  useEffect(() => {
+    if (storedReading || hasChanges) return
+    const subscription = AppState.addEventListener('change', () => {
+      const timeDefaults = getTimeDefaults(getCurrentTime())
+      setInitialDraft((current) => ({ ...current, ...timeDefaults }))
+      setDraft((current) => ({ ...current, ...timeDefaults }))
+    })
+    return () => subscription.remove()
+  }, [storedReading, hasChanges, getCurrentTime])
+
   /** Converts a valid value. Invalid text is kept, since it may be meant in the new unit. */
   function changeHba1cUnit(hba1cUnit: Hba1cUnit) {
-    const valueText =
-      result.isValid && result.reading.type === 'hba1c'
-        ? formatHba1cNumber(locale, result.reading, hba1cUnit)
-        : draft.valueText
-    changeDraft({ hba1cUnit, valueText })
+    if (!result.isValid || result.reading.type !== 'hba1c') return changeDraft({ hba1cUnit })
+    setBaseReading(result.reading)
+    changeDraft({ hba1cUnit, valueText: formatHba1cNumber(locale, result.reading, hba1cUnit) })
   }
 
   return {
     draft,
     result,
     isInFuture: isDraftInFuture(draft, storedReading, getCurrentTime().getTime()),
-    hasChanges: (['valueText', 'takenAt', 'context', 'meal', 'note'] as const).some(
-      (field) => draft[field] !== initialDraft[field],
-    ),
+    hasChanges,
     changeDraft,
     changeHba1cUnit,
   }
