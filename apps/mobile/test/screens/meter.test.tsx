@@ -93,6 +93,12 @@ describe('the summary', () => {
     expect(await screen.findByText('HI · Yesterday, 21:05')).toBeOnTheScreen()
   })
 
+  it('does not call the diary up to date after a skipped HI result', async () => {
+    await pairMeter({ records: [buildReceivedRecord({ sensorStatus: 1 << 5 })] })
+
+    expect(await screen.findByText('Sync finished')).toBeOnTheScreen()
+  })
+
   it('names a future record beside the hint about the clock', async () => {
     await pairMeter({ records: [buildReceivedRecord({ baseTime: '2028-01-12T21:05:00' })] })
 

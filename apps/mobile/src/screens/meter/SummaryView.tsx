@@ -64,8 +64,9 @@ export function SummaryView({ summary, hasClockDrifted, isInterrupted, onRetry }
   const navigation = useStackNavigation()
   const { newCount, duplicateCount, lastValueMgdl } = summary
 
+  const hasSkippedResults = summary.futureTimes.length > 0 || summary.invalidCount > 0
   const completedTitle = t(
-    summary.futureTimes.length > 0 ? 'meter.summary.titleWithSkipped' : 'meter.summary.title',
+    hasSkippedResults ? 'meter.summary.titleWithSkipped' : 'meter.summary.title',
   )
   const message = [
     t('meter.summary.new', { count: newCount }),
