@@ -38,6 +38,8 @@ export const LIGHT_COLORS = {
   dangerContainer: '#FDE9E6',
   warning: '#935200',
   warningContainer: '#FDF0DA',
+  /** For marks only: its contrast on `surface` is above 3, but too low for text. */
+  chartHigh: '#CF7F00',
   info: '#24629A',
   infoContainer: '#E1EDF7',
   inverseSurface: '#12261E',
@@ -64,6 +66,7 @@ export const DARK_COLORS: Colors = {
   dangerContainer: '#3A1D1A',
   warning: '#F6C177',
   warningContainer: '#382A12',
+  chartHigh: '#F2A93B',
   info: '#9CC7EE',
   infoContainer: '#182B3C',
   inverseSurface: '#F1F6F3',

@@ -6,7 +6,7 @@ import { getWallClockMs } from './readingTime'
 
 /** Keeps the markers of the extreme values inside the plot. */
 const VERTICAL_PADDING = 10
-const MIN_VALUE_TICK_SPACING = 28
+const MIN_VALUE_LABEL_SPACING = 16
 const VALUE_TICK_STEPS_MGDL: Record<GlucoseUnit, number> = { mgdl: 50, mmol: 2 * MGDL_PER_MMOL }
 /** The line is interrupted between readings that are further apart. */
 const MAX_LINE_GAP_MS = 2 * DAY_MS
@@ -18,6 +18,14 @@ export interface ChartPoint {
   reading: GlucoseReading
 }
 
+interface ValueTick {
+  valueMgdl: number
+  y: number
+  /** Differs from `y` when the band is too thin for the labels of both bounds. */
+  labelY: number
+  isTargetBound: boolean
+}
+
 /** Coordinates are relative to the top left corner of the plot area, which excludes axis labels. */
 export interface ChartGeometry {
   /** One for each reading, from left to right. */
@@ -26,8 +34,8 @@ export interface ChartGeometry {
   linePath: string
   /** The target range. */
   band: { y: number; height: number }
-  /** Both target bounds, and round values outside the band. */
-  valueTicks: { y: number; valueMgdl: number }[]
+  /** Both target bounds, then the round values that have room for a label, from the top. */
+  valueTicks: ValueTick[]
   /** Evenly spaced dates, each positioned at its noon. */
   dateTicks: { x: number; date: CalendarDate }[]
 }
@@ -52,18 +60,31 @@ function buildLinePath(points: ChartPoint[], maxGapWidth: number): string {
     .join('')
 }
 
+/** Above the target range, the axis ends at a round value, so that no point lies beyond its labels. */
+function getAxisMaxMgdl(valuesMgdl: number[], { glucoseUnit, targetHigh }: GlucoseSettings) {
+  const stepMgdl = VALUE_TICK_STEPS_MGDL[glucoseUnit]
+  const maxMgdl = valuesMgdl.reduce((max, value) => Math.max(max, value), targetHigh)
+  return maxMgdl > targetHigh ? Math.ceil(maxMgdl / stepMgdl) * stepMgdl : targetHigh
+}
+
 function listValueTicks(
   { glucoseUnit, targetLow, targetHigh }: GlucoseSettings,
   { minMgdl, maxMgdl }: { minMgdl: number; maxMgdl: number },
   scaleY: Scale,
-): ChartGeometry['valueTicks'] {
+): ValueTick[] {
+  const [lowY, highY] = [scaleY(targetLow), scaleY(targetHigh)]
+  const labelShift = Math.max(0, MIN_VALUE_LABEL_SPACING - (lowY - highY)) / 2
+  const ticks: ValueTick[] = [
+    { valueMgdl: targetLow, y: lowY, labelY: lowY + labelShift, isTargetBound: true },
+    { valueMgdl: targetHigh, y: highY, labelY: highY - labelShift, isTargetBound: true },
+  ]
+
   const stepMgdl = VALUE_TICK_STEPS_MGDL[glucoseUnit]
-  const ticks = [targetLow, targetHigh].map((valueMgdl) => ({ valueMgdl, y: scaleY(valueMgdl) }))
-  for (let valueMgdl = stepMgdl; valueMgdl <= maxMgdl; valueMgdl += stepMgdl) {
+  const topMgdl = Math.floor(maxMgdl / stepMgdl) * stepMgdl
+  for (let valueMgdl = topMgdl; valueMgdl >= minMgdl; valueMgdl -= stepMgdl) {
     const y = scaleY(valueMgdl)
-    const isOutsideBand = valueMgdl > targetHigh || (valueMgdl >= minMgdl && valueMgdl < targetLow)
-    const hasSpace = ticks.every((tick) => Math.abs(tick.y - y) >= MIN_VALUE_TICK_SPACING)
-    if (isOutsideBand && hasSpace) ticks.push({ valueMgdl, y })
+    const hasSpace = ticks.every(({ labelY }) => Math.abs(labelY - y) >= MIN_VALUE_LABEL_SPACING)
+    if (hasSpace) ticks.push({ valueMgdl, y, labelY: y, isTargetBound: false })
   }
   return ticks
 }
@@ -93,7 +114,7 @@ export function computeChartGeometry(
   const widthPerMs = width / (countDays(range) * DAY_MS)
   const values = readings.map((reading) => reading.valueMgdl)
   const minMgdl = values.reduce((min, value) => Math.min(min, value), settings.targetLow)
-  const maxMgdl = values.reduce((max, value) => Math.max(max, value), settings.targetHigh)
+  const maxMgdl = getAxisMaxMgdl(values, settings)
   const heightPerMgdl = (height - 2 * VERTICAL_PADDING) / (maxMgdl - minMgdl)
 
   const scaleX: Scale = (wallClockMs) => (wallClockMs - startMs) * widthPerMs

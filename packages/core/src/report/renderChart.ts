@@ -6,7 +6,6 @@ import {
   type GlucoseReading,
 } from '../glucose'
 import { markup, type Markup } from './markup'
-import { FONT_SIZE_PX } from './pageLayout'
 import { STATUS_SYMBOLS } from './renderReadingTable'
 import { isYearNeeded, type Report, type ReportLocale } from './report'
 
@@ -36,16 +35,11 @@ function renderLine(linePath: string): Markup {
     </svg>`
 }
 
-function renderValueAxis({ valueTicks, band }: ChartGeometry, locale: ReportLocale): Markup[] {
-  // In a band thinner than the text, the labels of its bounds move apart.
-  const bandCentreY = band.y + band.height / 2
-  const getLabelY = (y: number) =>
-    bandCentreY + Math.sign(y - bandCentreY) * Math.max(Math.abs(y - bandCentreY), FONT_SIZE_PX / 2)
-
+function renderValueAxis({ valueTicks }: ChartGeometry, locale: ReportLocale): Markup[] {
   return valueTicks.map(
-    ({ y, valueMgdl }) => markup`
+    ({ y, labelY, valueMgdl, isTargetBound }) => markup`
       <line x2="100%" y1="${y}" y2="${y}"/>
-      <text x="-6" y="${getLabelY(y)}" dy="4" text-anchor="end">${locale.formatGlucose(valueMgdl)}</text>`,
+      <text x="-6" y="${labelY}" dy="4" text-anchor="end" font-weight="${isTargetBound ? 'bold' : 'normal'}">${locale.formatGlucose(valueMgdl)}</text>`,
   )
 }
 

@@ -2,6 +2,7 @@ import {
   computeChartGeometry,
   DAY_MS,
   findNearestPoint,
+  MGDL_PER_MMOL,
   type ChartOptions,
   type GlucoseReading,
 } from '../../src'
@@ -76,10 +77,27 @@ describe('computeChartGeometry', () => {
     expect(linePath.match(/[ML]/g)).toEqual(['M', 'L', 'M'])
   })
 
-  it('labels the targets and round values above them', () => {
-    const { valueTicks } = computeGeometry([buildNoonReading(1, 310)])
+  it('labels the targets, and round values up to the highest reading', () => {
+    const { valueTicks } = computeGeometry([buildNoonReading(1, 204)])
 
-    expect(valueTicks.map(({ valueMgdl }) => valueMgdl)).toEqual([70, 180, 250, 300])
+    expect(valueTicks.map(({ valueMgdl }) => valueMgdl)).toEqual([70, 180, 250, 200, 150, 100])
+  })
+
+  it('labels even values in mmol/L', () => {
+    const settings = buildProfile({ glucoseUnit: 'mmol' })
+
+    const { valueTicks } = computeGeometry([buildNoonReading(1, 204)], { settings })
+
+    const roundTicks = valueTicks.filter(({ isTargetBound }) => !isTargetBound)
+    expect(roundTicks.map(({ valueMgdl }) => valueMgdl / MGDL_PER_MMOL)).toEqual([12, 8, 6])
+  })
+
+  it('separates the labels of a thin band', () => {
+    const settings = buildProfile({ targetLow: 90, targetHigh: 100 })
+
+    const [lowTick, highTick] = computeGeometry([buildNoonReading(1, 600)], { settings }).valueTicks
+
+    expect(lowTick?.labelY).toBeCloseTo((highTick?.labelY ?? 0) + 16)
   })
 
   it('centres at most maxDateTickCount date ticks', () => {

@@ -7,7 +7,6 @@ import {
 import { useMemo } from 'react'
 import { Circle, Line, Path, Rect } from 'react-native-svg'
 import { useTheme } from '../../providers/ThemeProvider'
-import { TONES } from '../../theme'
 import { STATUS_STYLES } from './readingStyles'
 
 /** With less width for each point, the line and large markers would hide the points. */
@@ -36,7 +35,7 @@ export function ChartPlot({ geometry, width, height, selectedPoint }: Props) {
   const { colors } = useTheme()
   const { points, band, linePath, valueTicks } = geometry
   const isSparse = width / points.length >= MIN_SPARSE_POINT_SPACING
-  const getColor = (status: GlucoseStatus) => colors[TONES[STATUS_STYLES[status].tone].foreground]
+  const getColor = (status: GlucoseStatus) => colors[STATUS_STYLES[status].chartColor]
   const markerPaths = useMemo(
     () =>
       GLUCOSE_STATUSES.map((status) => ({
@@ -48,18 +47,21 @@ export function ChartPlot({ geometry, width, height, selectedPoint }: Props) {
 
   return (
     <>
-      {valueTicks.map(({ y }) => (
-        <Line
-          key={y}
-          x1={0}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={colors.border}
-          strokeDasharray="3 4"
-        />
-      ))}
       <Rect width={width} y={band.y} height={band.height} rx={6} fill={colors.primaryContainer} />
+      {valueTicks
+        .filter(({ isTargetBound }) => !isTargetBound)
+        .map(({ y }) => (
+          <Line
+            key={y}
+            x1={0}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={colors.outline}
+            strokeOpacity={0.35}
+            strokeDasharray="3 4"
+          />
+        ))}
       {isSparse && (
         <Path
           d={linePath}

@@ -75,6 +75,7 @@ export function GlucoseChart({ readings, range, label }: Props) {
     fontFamily: TYPOGRAPHY.micro.fontFamily,
     fill: colors.textSecondary,
   }
+  const targetLabelProps = { fontFamily: TYPOGRAPHY.captionStrong.fontFamily, fill: colors.primary }
 
   function selectNearestPoint({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
     const position = { x: locationX - plotLeft, y: locationY }
@@ -97,8 +98,13 @@ export function GlucoseChart({ readings, range, label }: Props) {
       >
         <Animated.View style={[styles.drawing, entranceStyle]}>
           <Svg width={width} height={PLOT_HEIGHT + 1.7 * fontSize}>
-            {geometry.valueTicks.map(({ y, valueMgdl }) => (
-              <SvgText key={valueMgdl} {...labelProps} y={y + fontSize / 3}>
+            {geometry.valueTicks.map(({ labelY, valueMgdl, isTargetBound }) => (
+              <SvgText
+                key={valueMgdl}
+                {...labelProps}
+                {...(isTargetBound && targetLabelProps)}
+                y={labelY + fontSize / 3}
+              >
                 {formatGlucose(locale, valueMgdl, profile.glucoseUnit)}
               </SvgText>
             ))}

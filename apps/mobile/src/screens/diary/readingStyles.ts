@@ -20,9 +20,9 @@ export const CONTEXT_ICONS: Record<ReadingContext, LucideIcon> = {
 
 export const STATUS_STYLES: Record<
   GlucoseStatus,
-  { icon: LucideIcon; tone: Tone; summaryColor: ColorName }
+  { icon: LucideIcon; tone: Tone; summaryColor: ColorName; chartColor: ColorName }
 > = {
-  low: { icon: ArrowDown, tone: 'danger', summaryColor: 'summaryLow' },
-  in_range: { icon: Check, tone: 'primary', summaryColor: 'summaryInRange' },
-  high: { icon: ArrowUp, tone: 'warning', summaryColor: 'summaryHigh' },
+  low: { icon: ArrowDown, tone: 'danger', summaryColor: 'summaryLow', chartColor: 'danger' },
+  in_range: { icon: Check, tone: 'primary', summaryColor: 'summaryInRange', chartColor: 'primary' },
+  high: { icon: ArrowUp, tone: 'warning', summaryColor: 'summaryHigh', chartColor: 'chartHigh' },
 }
