@@ -60,7 +60,7 @@ const NOTED_READINGS = [
     clockTime: '16:40',
     valueMgdl: 204,
     context: 'after_meal',
-    note: 'Birthday cake at Anne’s',
+    note: 'Birthday cake',
   },
   {
     daysAgo: 4,

@@ -6,9 +6,9 @@ test('the export', async ({ app }) => {
   await app.loadSampleData()
   await app.openTab('Diary')
   await app.pressButton('PDF')
-  await app.fillField('Name on the PDF (optional)', 'Margaret O’Neill')
   await app.getByRole('switch', 'Include notes').click()
   await expect(app.getByRole('button', 'Preview PDF')).toBeEnabled()
+  await expect(app.getByText(/^\d+ readings$/)).toBeVisible()
   await captureScreen(app, 'report-export')
 
   await app.pressButton('Preview PDF')

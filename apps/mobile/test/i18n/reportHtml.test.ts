@@ -13,8 +13,8 @@ const buildReadings = (...values: number[]) =>
 
 describe('the report summary', () => {
   it('names the person, the range, the unit and the target', () => {
-    expect(renderText({ readings: buildReadings(126), name: 'Ana Silva' })).toContain(
-      'Ana Silva 16 October 2026 – 13 January 2027 (90 days) Unit mg/dL Target range 70–180 mg/dL',
+    expect(renderText({ readings: buildReadings(126), name: 'Test name' })).toContain(
+      'Test name 16 October 2026 – 13 January 2027 (90 days) Unit mg/dL Target range 70–180 mg/dL',
     )
   })
 

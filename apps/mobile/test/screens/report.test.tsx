@@ -67,14 +67,14 @@ describe('the export form', () => {
   it('keeps the inputs when sharing fails', async () => {
     const files = await openExport()
     files.sharePdf.mockRejectedValue(new Error('disk full'))
-    await fillField('Name on the PDF (optional)', 'Ana Silva')
+    await fillField('Name on the PDF (optional)', 'Test name')
     await openPreview()
 
     await pressButton('Share PDF')
     await screen.findByText(/couldn’t be shared/)
     await pressButton('Back')
 
-    expect(await screen.findByDisplayValue('Ana Silva')).toBeOnTheScreen()
+    expect(await screen.findByDisplayValue('Test name')).toBeOnTheScreen()
   })
 })
 
