@@ -15,7 +15,10 @@ test('an empty diary', async ({ app }) => {
   await app.pressButton('Save')
   await expect(app.getByText('All results')).toBeVisible()
   await app.pressButton('Back')
+  await app.pressButton('Filter')
+  await captureScreen(app, 'diary-filter')
   await app.getByRole('radio', 'Fasting').click()
+  await expect(app.getByRole('button', 'Show all readings')).toBeVisible()
   await captureScreen(app, 'diary-no-match')
 })
 
@@ -43,6 +46,7 @@ test('the chart', async ({ app }) => {
 
   await app.getByRole('radio', '90 days').click()
   await app.getByRole('img', /last 90 days/).click({ position: { x: 250, y: 10 } })
+  await app.pressButton('Mean by context')
   await captureScreen(app, 'diary-90-days')
 
   await app.pressButton(/^HbA1c 6\.8/)

@@ -56,8 +56,8 @@ test('importing from a meter', async ({ app }) => {
   await captureAtHeading(app, 'Your diary is up to date', 'meter-summary')
 
   await app.pressButton('See my diary')
-  await app.getByRole('button', 'Sync Simulated meter').scrollIntoViewIfNeeded()
-  await captureScreen(app, 'meter-sync-card')
+  await expect(app.getByRole('img', /^Glucose chart/)).toBeVisible()
+  await captureScreen(app, 'diary-with-meter')
 
   await app.setSwitch('meter', 'mixed')
   await app.pressButton('Sync Simulated meter')

@@ -14,7 +14,9 @@ export const diary = {
   pdf: 'PDF',
   addReading: 'Add reading',
   connectMeter: 'Connect a meter',
-  filter: 'Filter by context',
+  filter: 'Filter',
+  filterTitle: 'Filter by context',
+  filtered: '{{name}} only',
   allContexts: 'All',
   showAll: 'Show all readings',
   empty: 'No reading yet – add one',
@@ -23,7 +25,6 @@ export const diary = {
   deleted: 'Reading deleted',
   chart: {
     period: 'Period',
-    filtered: '{{name}} only',
     dayCount: '{{count}} days',
     empty: 'No readings in the last {{count}} days',
     summary_one:

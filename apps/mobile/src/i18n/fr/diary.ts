@@ -14,7 +14,9 @@ export const diary = {
   pdf: 'PDF',
   addReading: 'Ajouter une mesure',
   connectMeter: 'Connecter un lecteur',
-  filter: 'Filtrer par moment',
+  filter: 'Filtrer',
+  filterTitle: 'Filtrer par moment',
+  filtered: '{{name}} seulement',
   allContexts: 'Toutes',
   showAll: 'Voir toutes les mesures',
   empty: 'Pas encore de mesure',
@@ -23,7 +25,6 @@ export const diary = {
   deleted: 'Mesure supprimée',
   chart: {
     period: 'Période',
-    filtered: '{{name}} seulement',
     dayCount: '{{count}} jours',
     empty: 'Aucune mesure ces {{count}} derniers jours',
     summary_one:

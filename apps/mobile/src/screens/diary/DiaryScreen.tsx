@@ -1,26 +1,26 @@
-import { READING_CONTEXTS, type ReadingContext } from '@steadyfork/core'
+import type { ReadingContext } from '@steadyfork/core'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import Droplet from 'lucide-react-native/icons/droplet'
-import FileText from 'lucide-react-native/icons/file-text'
+import ListFilter from 'lucide-react-native/icons/list-filter'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
-import { ChipGroup } from '../../components/Chip'
-import { ChipScroller } from '../../components/ChipScroller'
 import { FloatingButton } from '../../components/FloatingButton'
-import { TabHeader } from '../../components/Headers'
 import { Notice } from '../../components/Notice'
 import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
 import { Column } from '../../components/Stack'
 import { StateView } from '../../components/StateView'
 import { useReadingPages } from '../../hooks/diary/useReadings'
+import { usePairedMeters } from '../../hooks/meter/useMeters'
 import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { SPACING } from '../../theme'
+import { ContextFilterSheet } from './ContextFilterSheet'
+import { DiaryHeader } from './DiaryHeader'
 import { LatestHba1cCard } from './LatestHba1cCard'
-import { MeterSyncCard } from './MeterSyncCard'
+import { MeterSyncRow } from './MeterSyncRow'
 import { ReadingList } from './ReadingList'
 import { TrendCard } from './TrendCard'
 
@@ -28,33 +28,16 @@ export function DiaryScreen() {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const [context, setContext] = useState<ReadingContext | null>(null)
+  const [isFilterOpen, setIsFilterOpen] = useState(false)
   const query = useReadingPages(context)
+  const { data: meters = [] } = usePairedMeters()
   const isDiaryEmpty =
     context === null && !query.isPlaceholderData && query.data?.pages[0]?.length === 0
-  const openMeter = () => navigation.navigate('Meter', {})
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
   }
 
-  const header = (
-    <TabHeader title={t('common.tabs.Diary')}>
-      <Button
-        isCompact
-        variant="surface"
-        icon={Bluetooth}
-        label={t('diary.meter')}
-        onPress={openMeter}
-      />
-      <Button
-        isCompact
-        variant="surface"
-        icon={FileText}
-        label={t('diary.pdf')}
-        onPress={() => navigation.navigate('ReportExport')}
-      />
-    </TabHeader>
-  )
   const floatingButton = (
     <FloatingButton
       icon={Plus}
@@ -63,29 +46,24 @@ export function DiaryScreen() {
     />
   )
   const listHeader = (
-    <Column gap="md">
-      <MeterSyncCard />
+    <Column gap="sm">
       <LatestHba1cCard />
-      {!isDiaryEmpty && (
-        <>
-          <TrendCard context={context} />
-          <ChipScroller>
-            <ChipGroup
-              label={t('diary.filter')}
-              options={[
-                { value: null, label: t('diary.allContexts') },
-                ...READING_CONTEXTS.map((value) => ({
-                  value,
-                  label: t(`diary.contexts.${value}`),
-                })),
-              ]}
-              value={context}
-              onChange={setContext}
-            />
-          </ChipScroller>
-        </>
-      )}
+      {meters.map((meter) => (
+        <MeterSyncRow key={meter.id} meter={meter} />
+      ))}
+      {!isDiaryEmpty && <TrendCard context={context} />}
     </Column>
+  )
+  const filterButton = (
+    <Button
+      isCompact
+      variant="text"
+      icon={ListFilter}
+      label={
+        context ? t('diary.filtered', { name: t(`diary.contexts.${context}`) }) : t('diary.filter')
+      }
+      onPress={() => setIsFilterOpen(true)}
+    />
   )
   const emptyState = isDiaryEmpty ? (
     <StateView icon={Droplet} title={t('diary.empty')} message={t('diary.emptyHint')}>
@@ -93,7 +71,7 @@ export function DiaryScreen() {
         variant="tonal"
         icon={Bluetooth}
         label={t('diary.connectMeter')}
-        onPress={openMeter}
+        onPress={() => navigation.navigate('Meter', {})}
       />
     </StateView>
   ) : (
@@ -112,17 +90,29 @@ export function DiaryScreen() {
   )
 
   return (
-    <Screen header={header} floatingButton={floatingButton} isScrollable={!query.isSuccess}>
+    <Screen
+      header={<DiaryHeader />}
+      floatingButton={floatingButton}
+      isScrollable={!query.isSuccess}
+    >
       <QueryState query={query} skeletonHeights={[72, 320, 120]}>
         {({ pages }) => (
           <ReadingList
             pages={pages}
             header={listHeader}
+            action={filterButton}
             emptyState={emptyState}
             onEndReached={loadNextPage}
           />
         )}
       </QueryState>
+      {isFilterOpen && (
+        <ContextFilterSheet
+          context={context}
+          onChange={setContext}
+          onClose={() => setIsFilterOpen(false)}
+        />
+      )}
     </Screen>
   )
 }

@@ -3,6 +3,7 @@ import { getReadingDate, type Reading } from '@steadyfork/core'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { ListCardSegment } from '../../components/Card'
+import { Row } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { useRelativeDate } from '../../components/useRelativeDate'
 import { capitalize } from '../../i18n/recipeText'
@@ -24,14 +25,17 @@ function listDayRows(readings: Reading[]): DayRow[] {
   }))
 }
 
-function DayRowView({ reading, isFirst, isLast }: DayRow) {
+function DayRowView({ reading, isFirst, isLast, action }: DayRow & { action?: ReactElement }) {
   const formatRelativeDate = useRelativeDate()
   return (
     <>
       {isFirst && (
-        <Text role="heading" variant="bodyStrong" style={styles.day}>
-          {capitalize(formatRelativeDate(getReadingDate(reading), 'longWithWeekday'))}
-        </Text>
+        <Row isWrapping gap="xs" justify="space-between">
+          <Text role="heading" variant="bodyStrong" style={styles.day}>
+            {capitalize(formatRelativeDate(getReadingDate(reading), 'longWithWeekday'))}
+          </Text>
+          {action}
+        </Row>
       )}
       <ListCardSegment isFirst={isFirst} isLast={isLast}>
         {reading.type === 'glucose' ? (
@@ -48,18 +52,22 @@ interface Props {
   /** Sorted by local date. */
   pages: Reading[][]
   header: ReactElement
+  /** Shown beside the heading of the first day. */
+  action: ReactElement
   emptyState: ReactElement
   onEndReached: () => void
 }
 
-export function ReadingList({ pages, header, emptyState, onEndReached }: Props) {
+export function ReadingList({ pages, header, action, emptyState, onEndReached }: Props) {
   const rows = useMemo(() => listDayRows(pages.flat()), [pages])
   return (
     <FlashList
       data={rows}
       keyExtractor={({ reading }) => reading.id}
       getItemType={({ reading }) => reading.type}
-      renderItem={({ item }) => <DayRowView {...item} />}
+      renderItem={({ item, index }) => (
+        <DayRowView {...item} action={index === 0 ? action : undefined} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
@@ -72,5 +80,5 @@ export function ReadingList({ pages, header, emptyState, onEndReached }: Props) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SIZES.gutter, paddingBottom: SIZES.floatingClearance },
-  day: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  day: { paddingVertical: SPACING.md },
 })

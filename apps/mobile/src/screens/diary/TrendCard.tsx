@@ -21,9 +21,11 @@ import { useRecentGlucoseReadings } from '../../hooks/diary/useReadings'
 import { describeChart } from '../../i18n/glucoseText'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
+import { SPACING } from '../../theme'
+import { ContextMeans } from './ContextMeans'
 import { GlucoseChart } from './GlucoseChart'
 import { CONTEXT_ICONS } from './readingStyles'
-import { ContextMeans, TrendFigures } from './TrendFigures'
+import { TrendFigures } from './TrendFigures'
 
 const DAY_COUNTS = [7, 30, 90]
 
@@ -81,7 +83,7 @@ export function TrendCard({ context }: Props) {
   const query = useRecentGlucoseReadings(dayCount)
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SegmentedControl
         label={t('diary.chart.period')}
         options={DAY_COUNTS.map((count) => ({
@@ -95,15 +97,18 @@ export function TrendCard({ context }: Props) {
         <Row>
           <Badge
             icon={CONTEXT_ICONS[context]}
-            label={t('diary.chart.filtered', { name: t(`diary.contexts.${context}`) })}
+            label={t('diary.filtered', { name: t(`diary.contexts.${context}`) })}
           />
         </Row>
       )}
-      <QueryState query={query} skeletonHeights={[160, 48, 64]}>
+      <QueryState query={query} skeletonHeights={[160, 72]}>
         {({ range, readings }) => <Trend context={context} range={range} readings={readings} />}
       </QueryState>
     </Card>
   )
 }
 
-const styles = StyleSheet.create({ empty: { minHeight: 160 } })
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  empty: { minHeight: 160 },
+})

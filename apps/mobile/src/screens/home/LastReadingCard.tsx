@@ -15,7 +15,6 @@ import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
 import { useTheme } from '../../providers/ThemeProvider'
-import { useToday } from '../../providers/TodayProvider'
 import { RADIUS, SPACING } from '../../theme'
 import { STATUS_STYLES } from '../diary/readingStyles'
 import { SummaryValue } from '../diary/SummaryValue'
@@ -41,14 +40,11 @@ function LastReading({ reading }: { reading: GlucoseReading }) {
   const { colors } = useTheme()
   const locale = useLocale()
   const profile = useProfile()
-  const today = useToday()
   const formatRelativeDate = useRelativeDate()
-  const date = getReadingDate(reading)
   const status = classifyGlucose(reading.valueMgdl, profile)
   const { icon, summaryColor } = STATUS_STYLES[status]
   const captionParts = [
-    t('diary.lastReading.title'),
-    date !== today && formatRelativeDate(date, 'short'),
+    formatRelativeDate(getReadingDate(reading), 'short'),
     locale.formatTime(Date.parse(reading.takenAt), reading.utcOffsetMinutes),
     t(`diary.contexts.${reading.context}`),
   ]
@@ -56,8 +52,8 @@ function LastReading({ reading }: { reading: GlucoseReading }) {
   return (
     <Column gap="xs">
       <Row isWrapping justify="space-between">
-        <Text variant="label" color="onSummarySecondary" style={styles.caption}>
-          {captionParts.filter(Boolean).join(' · ')}
+        <Text variant="labelStrong" color="onSummary">
+          {t('diary.lastReading.title')}
         </Text>
         <Row gap="xs" style={[styles.badge, { backgroundColor: colors[summaryColor] }]}>
           <Icon icon={icon} size={14} color="onLightFill" strokeWidth={2.6} />
@@ -66,6 +62,9 @@ function LastReading({ reading }: { reading: GlucoseReading }) {
           </Text>
         </Row>
       </Row>
+      <Text variant="label" color="onSummarySecondary">
+        {captionParts.join(' · ')}
+      </Text>
       <Row isWrapping justify="space-between">
         <Row style={styles.value}>
           <SummaryValue
@@ -87,7 +86,7 @@ export function LastReadingCard() {
   const { t } = useTranslation()
   const query = useLastGlucoseReading()
   return (
-    <QueryState query={query} skeletonHeights={[170]}>
+    <QueryState query={query} skeletonHeights={[188]}>
       {(reading) => (
         <SummaryCard>
           {reading ? (
@@ -112,7 +111,6 @@ export function LastReadingCard() {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, flexBasis: '55%' },
   // The button keeps its size beside the value, and fills its own line when it wraps.
   value: { flexGrow: 100, maxWidth: '100%' },
   action: { flexGrow: 1 },
