@@ -7,6 +7,7 @@ import { buildIngredient, buildRecipe, NOW } from '../support/builders'
 import { renderApp } from '../support/renderApp'
 import { spyOnTextRenders } from '../support/spyOnTextRenders'
 
+const TAB_LABELS = ['Home', 'Recipes', 'Plan', 'Diary', 'Learn']
 const SOUP = buildRecipe({ title: 'Lentil soup', carbsG: 40 })
 const GRATIN = buildRecipe({ title: 'Leek gratin', carbsG: 12, tags: ['lactose'] })
 
@@ -49,7 +50,9 @@ describe('the recipe list', () => {
     await fillField('Dish or ingredient', 'gratin')
 
     await screen.findByText('1 shown · 0 hidden')
-    expect(takeRenderedTexts()).toEqual([
+    // The navigator renders the tab bar on a timer after a change of tab, whatever is typed.
+    const screenTexts = takeRenderedTexts().filter((text) => !TAB_LABELS.includes(String(text)))
+    expect(screenTexts).toEqual([
       'Hide recipes conflicting with my profile',
       // The list follows the field one render later.
       '2 shown · 0 hidden',
