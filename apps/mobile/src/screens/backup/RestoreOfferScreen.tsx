@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
+import { Row } from '../../components/Stack'
 import { StateView } from '../../components/StateView'
 import { useSignOut } from '../../hooks/account/useSignOut'
 import type { ScreenProps } from '../../navigation/routes'
@@ -26,14 +27,15 @@ export function RestoreOfferScreen({ navigation }: ScreenProps<'RestoreOffer'>) 
         </>
       }
     >
+      <Row justify="flex-end">
+        <Button label={t('settings.signOut')} variant="text" onPress={() => signOut.mutate()} />
+      </Row>
+      <ErrorNotice error={signOut.error} />
       <StateView
         icon={ArchiveRestore}
         title={t('backup.offer.title')}
         message={t('backup.offer.message')}
-      >
-        <Button label={t('settings.signOut')} variant="text" onPress={() => signOut.mutate()} />
-        <ErrorNotice error={signOut.error} />
-      </StateView>
+      />
     </Screen>
   )
 }
