@@ -62,7 +62,7 @@ describe('the diary', () => {
 
   it('charts older readings in a longer period', async () => {
     await openDiary([buildGlucoseReading({ takenAt: '2027-01-06T23:59:00.000Z' })])
-    await screen.findByText('No readings in the last 7 days')
+    await screen.findByText('No glucose readings in the last 7 days')
 
     await pressControl('radio', '30 days')
 

@@ -26,7 +26,7 @@ export const diary = {
   chart: {
     period: 'Period',
     dayCount: '{{count}} days',
-    empty: 'No readings in the last {{count}} days',
+    empty: 'No glucose readings in the last {{count}} days',
     summary_one:
       'Glucose chart, last {{dayCount}} days. One reading of {{mean}}. Target range {{targetLow}} to {{targetHigh}}.',
     summary_other:

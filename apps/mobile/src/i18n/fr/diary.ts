@@ -26,7 +26,7 @@ export const diary = {
   chart: {
     period: 'Période',
     dayCount: '{{count}} jours',
-    empty: 'Aucune mesure ces {{count}} derniers jours',
+    empty: 'Aucune glycémie ces {{count}} derniers jours',
     summary_one:
       'Courbe de glycémie des {{dayCount}} derniers jours. Une mesure de {{mean}}. Cible de {{targetLow}} à {{targetHigh}}.',
     summary_other:
