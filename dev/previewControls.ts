@@ -2,8 +2,8 @@ import { prepareDatabase } from '@steadyfork/mobile/src/storage/database'
 import { ACCOUNT_MIGRATIONS } from '@steadyfork/mobile/src/storage/migrations'
 import { Dimensions } from 'react-native'
 import { loadSampleData } from './sampleData/loadSampleData'
+import { standInAdapters } from './standIns/adapters'
 import { getAccountConnection } from './standIns/database'
-import { getCurrentTime } from './standIns/clock'
 import { sharedItems, type SharedItem } from './standIns/sharedItems'
 import { readSwitch } from './switches'
 
@@ -24,7 +24,8 @@ export function exposePreviewControls(): void {
     async loadSampleData() {
       await loadSampleData(
         await prepareDatabase(getAccountConnection(), ACCOUNT_MIGRATIONS),
-        getCurrentTime(),
+        standInAdapters.getCurrentTime(),
+        standInAdapters.readDeviceLocale().firstWeekday,
       )
     },
   }

@@ -8,13 +8,15 @@ import { findProfile } from '@steadyfork/mobile/src/storage/profileRepository'
 import { saveReadings } from '@steadyfork/mobile/src/storage/readingRepository'
 import { createSampleReadings } from './sampleReadings'
 
-const MONDAY = 1
-
-export async function loadSampleData(database: Database, now: Date): Promise<void> {
+export async function loadSampleData(
+  database: Database,
+  now: Date,
+  firstWeekday: number,
+): Promise<void> {
   const profile = await findProfile(database)
   if (!profile) throw new Error('Finish onboarding first')
 
-  const week = getWeekRange(getPhoneDate(now), MONDAY)
+  const week = getWeekRange(getPhoneDate(now), firstWeekday)
   const catalogue = await listPublishedItems(database, 'recipe')
   await fillPlanWeek(database, { week, catalogue, profile, seed: 1 }, week.startDate)
   await saveReadings(database, createSampleReadings(await readPlan(database, week), now))
