@@ -35,7 +35,7 @@ export function StateView({ icon, badgeIcon, title, message, children }: Props) 
       <Text role="heading" variant="subtitle" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
       <Column gap="sm" style={styles.actions}>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   rim: { width: 98, borderWidth: 2 },
   badge: { position: 'absolute', right: 4, bottom: 12, width: 44 },
   title: { fontSize: 20, lineHeight: 27 },
+  message: { maxWidth: '100%' },
   actions: { minWidth: 160, maxWidth: '100%', marginTop: SPACING.md },
 })

@@ -102,7 +102,11 @@ const styles = StyleSheet.create({
   cell: { flex: 1, borderRadius: RADIUS.control },
   centred: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm },
   empty: { borderWidth: 1.5, borderStyle: 'dashed' },
-  image: { flex: 1, borderTopLeftRadius: RADIUS.control, borderTopRightRadius: RADIUS.control },
+  image: {
+    height: '50%',
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+  },
   title: { marginHorizontal: 7, marginTop: SPACING.xs, marginBottom: 6, flexShrink: 0 },
   flag: {
     position: 'absolute',
