@@ -22,6 +22,8 @@ process.env.TZ = 'Europe/London'
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'packages',
