@@ -11,6 +11,8 @@ export interface MeterScript {
   /** Fails `scan` and `connect`. */
   failure?: MeterFailure
   disconnectAfterCount?: number
+  /** Sends the records, then waits until the import is cancelled. */
+  isStalled?: boolean
 }
 
 /** A meter that ignores the requested range. A scan that finds it runs until it is aborted. */
@@ -22,7 +24,7 @@ export function createFakeMeterClient(script: MeterScript = {}): MeterClient {
       onMeterFound(FAKE_METER)
       await new Promise((resolve) => signal.addEventListener('abort', resolve))
     }),
-    async connect() {
+    async connect(_bleAddress, signal) {
       if (script.failure) throw new MeterError(script.failure)
       return {
         identity: { manufacturer: 'Ascensia', model: 'Contour', serialNumber: '1', systemId: '' },
@@ -32,6 +34,10 @@ export function createFakeMeterClient(script: MeterScript = {}): MeterClient {
           onExpectedCount(records.length)
           await onRecords(records.slice(0, disconnectAfterCount))
           if (disconnectAfterCount !== undefined) throw new MeterError('connection_lost')
+          if (script.isStalled) {
+            await new Promise((resolve) => signal.addEventListener('abort', resolve))
+            throw new MeterError('cancelled')
+          }
           return 'all'
         },
         disconnect: async () => undefined,

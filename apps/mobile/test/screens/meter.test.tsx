@@ -93,6 +93,17 @@ describe('the summary', () => {
     expect(await screen.findByText('HI · Yesterday, 21:05')).toBeOnTheScreen()
   })
 
+  it('names a HI result of an import that the user cancels', async () => {
+    const record = buildReceivedRecord({ baseTime: '2027-01-12T21:05:00', sensorStatus: 1 << 5 })
+    await pairMeter({ records: [record], isStalled: true })
+    await screen.findByText('1 of 1')
+
+    await pressButton('Cancel')
+
+    await screen.findByText('Sync stopped')
+    expect(screen.getByText('HI · Yesterday, 21:05')).toBeOnTheScreen()
+  })
+
   it('does not call the diary up to date after a skipped HI result', async () => {
     await pairMeter({ records: [buildReceivedRecord({ sensorStatus: 1 << 5 })] })
 

@@ -21,7 +21,7 @@ export function useMeterImport(target: NearbyMeter) {
   const queryClient = useQueryClient()
   const [progress, setProgress] = useState<ImportProgress | null>(null)
 
-  const { data, error } = useMeterTask(async (signal) => {
+  const { data, error, abortTask } = useMeterTask(async (signal) => {
     try {
       const result = await importMeterRecords(target, {
         database,
@@ -37,5 +37,5 @@ export function useMeterImport(target: NearbyMeter) {
     }
   })
 
-  return { progress, result: data, hasSaveFailed: error !== null }
+  return { progress, result: data, hasSaveFailed: error !== null, stopImport: abortTask }
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 
 /** Runs `task` once on mount and aborts it on unmount. Remount the component to run it again. */
 export function useMeterTask<Result>(task: (signal: AbortSignal) => Promise<Result>) {
@@ -9,11 +9,14 @@ export function useMeterTask<Result>(task: (signal: AbortSignal) => Promise<Resu
     mutationFn: task,
   })
 
+  const controllerRef = useRef<AbortController>(null)
+
   useEffect(() => {
     const controller = new AbortController()
+    controllerRef.current = controller
     mutate(controller.signal)
     return () => controller.abort()
   }, [mutate])
 
-  return { data, error, isSuccess }
+  return { data, error, isSuccess, abortTask: () => controllerRef.current?.abort() }
 }

@@ -65,6 +65,7 @@ export const meter = {
   },
   interrupted: {
     title: 'The connection was lost',
+    cancelledTitle: 'Sync stopped',
     message:
       'What was copied is safe in your diary. Switch your meter on and sync again for the rest.',
   },

@@ -68,6 +68,7 @@ export const meter = {
   },
   interrupted: {
     title: 'La connexion a été perdue',
+    cancelledTitle: 'Synchro arrêtée',
     message:
       'Ce qui a été copié est bien dans votre carnet. Allumez votre lecteur et reprenez la synchro pour la suite.',
   },

@@ -1,5 +1,6 @@
 import { useMeterImport } from '../../hooks/meter/useMeterImport'
 import type { NearbyMeter } from '../../native/meterClient'
+import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { FailureView, type RecoveryActions } from './FailureView'
 import { ProgressView } from './ProgressView'
 import { SummaryView } from './SummaryView'
@@ -10,16 +11,28 @@ interface Props extends RecoveryActions {
 }
 
 export function ImportStep({ target, isPaired, ...actions }: Props) {
-  const { progress, result, hasSaveFailed } = useMeterImport(target)
+  const navigation = useStackNavigation()
+  const { progress, result, hasSaveFailed, stopImport } = useMeterImport(target)
 
   if (hasSaveFailed) return <FailureView failure="save_failed" {...actions} />
-  if (!result) return <ProgressView target={target} isPaired={isPaired} progress={progress} />
+  if (!result) {
+    // Once a record is stored, only the summary can name the HI, LO and future results.
+    const cancelImport = progress?.receivedCount ? stopImport : () => navigation.goBack()
+    return (
+      <ProgressView
+        target={target}
+        isPaired={isPaired}
+        progress={progress}
+        onCancel={cancelImport}
+      />
+    )
+  }
   if (result.summary) {
     return (
       <SummaryView
         summary={result.summary}
         hasClockDrifted={result.hasClockDrifted}
-        isInterrupted={result.failure !== null}
+        failure={result.failure}
         onRetry={actions.onRetry}
       />
     )

@@ -7,7 +7,6 @@ import { Card } from '../../components/Card'
 import { ProgressBar } from '../../components/ProgressBar'
 import { Text } from '../../components/Text'
 import type { NearbyMeter } from '../../native/meterClient'
-import { useStackNavigation } from '../../navigation/useStackNavigation'
 import type { ImportProgress } from '../../services/importMeterRecords'
 import { MeterLayout } from './MeterLayout'
 import { PasskeyNotice } from './PasskeyNotice'
@@ -19,6 +18,7 @@ interface Props {
   isPaired: boolean
   /** Null while connecting. */
   progress: ImportProgress | null
+  onCancel: () => void
 }
 
 function ProgressCard({ receivedCount, expectedCount }: ImportProgress) {
@@ -37,20 +37,15 @@ function ProgressCard({ receivedCount, expectedCount }: ImportProgress) {
   )
 }
 
-export function ProgressView({ target, isPaired, progress }: Props) {
+export function ProgressView({ target, isPaired, progress, onCancel }: Props) {
   const { t } = useTranslation()
-  const navigation = useStackNavigation()
   const name = useMeterText().getMeterName(target)
   // A locked phone suspends the app, which would interrupt a long first import.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
   const state = progress ? 'importing' : 'connecting'
   return (
-    <MeterLayout
-      footer={
-        <Button variant="tonal" label={t('common.cancel')} onPress={() => navigation.goBack()} />
-      }
-    >
+    <MeterLayout footer={<Button variant="tonal" label={t('common.cancel')} onPress={onCancel} />}>
       <StepHeading
         isPulsing
         badgeIcon={progress ? ArrowDown : Bluetooth}

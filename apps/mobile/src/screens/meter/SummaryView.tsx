@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Text } from '../../components/Text'
 import { formatGlucose } from '../../i18n/glucoseText'
+import type { MeterFailure } from '../../native/meterClient'
 import { useStackNavigation } from '../../navigation/useStackNavigation'
 import { useProfile } from '../../providers/contexts'
 import { useLocale } from '../../providers/LocaleProvider'
@@ -25,7 +26,7 @@ import { SummaryNotices } from './SummaryNotices'
 interface Props {
   summary: ImportSummary
   hasClockDrifted: boolean
-  isInterrupted: boolean
+  failure: MeterFailure | null
   onRetry: () => void
 }
 
@@ -57,13 +58,17 @@ function CountList({ summary }: Pick<Props, 'summary'>) {
   )
 }
 
-export function SummaryView({ summary, hasClockDrifted, isInterrupted, onRetry }: Props) {
+export function SummaryView({ summary, hasClockDrifted, failure, onRetry }: Props) {
   const { t } = useTranslation()
   const locale = useLocale()
   const { glucoseUnit } = useProfile()
   const navigation = useStackNavigation()
   const { newCount, duplicateCount, lastValueMgdl } = summary
 
+  const isInterrupted = failure !== null
+  const interruptedTitle = t(
+    failure === 'cancelled' ? 'meter.interrupted.cancelledTitle' : 'meter.interrupted.title',
+  )
   const hasSkippedResults = summary.futureTimes.length > 0 || summary.invalidCount > 0
   const completedTitle = t(
     hasSkippedResults ? 'meter.summary.titleWithSkipped' : 'meter.summary.title',
@@ -92,7 +97,7 @@ export function SummaryView({ summary, hasClockDrifted, isInterrupted, onRetry }
         displayText={
           lastValueMgdl === null ? undefined : formatGlucose(locale, lastValueMgdl, glucoseUnit)
         }
-        title={isInterrupted ? t('meter.interrupted.title') : completedTitle}
+        title={isInterrupted ? interruptedTitle : completedTitle}
         message={message}
       />
       {isInterrupted && <Notice tone="warning" message={t('meter.interrupted.message')} />}
